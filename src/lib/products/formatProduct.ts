@@ -1,0 +1,27 @@
+import { formatDecimal } from '@/src/lib/text/formatNumbers';
+import { joinDetails } from '@/src/lib/text/joinDetails';
+import type { ProductValues } from '@/src/types/product';
+
+export const MG_PER_GRAM_PER_PCT = 10;
+
+/** `product` is undefined when the session has none or its product could not be read. */
+export function getProductName(product: ProductValues | undefined): string {
+  if (!product) return 'No product noted';
+  return product.strain || 'Unnamed product';
+}
+
+/** `22.5%` if `unitsPct` is true, otherwise `225 mg/g`. */
+export function formatPotency(pct: number, unitsPct: boolean): string {
+  return unitsPct ? `${formatDecimal(pct)}%` : `${formatDecimal(pct * MG_PER_GRAM_PER_PCT)} mg/g`;
+}
+
+/** `THC 6.2% · CBD 9.8%` or `5 mg THC · 5 mg CBD`; empty when nothing is known. */
+export function formatProductPotency(product: ProductValues, unitsPct: boolean): string {
+  const { thcPct, cbdPct, thcMg, cbdMg } = product;
+  return joinDetails([
+    thcPct !== null && `THC ${formatPotency(thcPct, unitsPct)}`,
+    cbdPct !== null && `CBD ${formatPotency(cbdPct, unitsPct)}`,
+    thcMg !== null && `${formatDecimal(thcMg)} mg THC`,
+    cbdMg !== null && `${formatDecimal(cbdMg)} mg CBD`,
+  ]);
+}

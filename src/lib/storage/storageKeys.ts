@@ -1,0 +1,25 @@
+import type { CheckIn } from '@/src/types/checkIn';
+import type { RecordFields } from '@/src/types/common';
+
+export const QUARANTINE_KEY_PREFIX = 'quarantine/';
+
+// The growing stores take one key per month, because Android cannot read a value above 2 MB.
+// The month comes from a field that never changes, so an edit never moves a record between keys.
+
+export function getCheckInKey({ date }: Pick<CheckIn, 'date'>): string {
+  return `checkIns/${date.slice(0, 7)}`;
+}
+
+export function getSessionKey({ createdAt }: RecordFields): string {
+  return `sessions/${createdAt.slice(0, 7)}`;
+}
+
+export function getCopingRunKey({ createdAt }: RecordFields): string {
+  return `copingRuns/${createdAt.slice(0, 7)}`;
+}
+
+/** Returns the part of `key` before the first slash: `sessions` for `sessions/2027-01`. */
+export function getKeyPrefix(key: string): string {
+  const separatorIndex = key.indexOf('/');
+  return separatorIndex === -1 ? key : key.slice(0, separatorIndex);
+}
