@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/src/components/ui/Button';
+import { Dialog } from '@/src/components/ui/Dialog';
+import { Text, type TextVariant } from '@/src/components/ui/Text';
+import { CRISIS_LINE } from '@/src/constants/crisisLine';
+import { useCrisisAction } from '@/src/hooks/useCrisisAction';
+import { hideCrisisFallback, type CrisisAction } from '@/src/stores/crisisFallbackStore';
+
+type FallbackContent = {
+  title: string;
+  message: string;
+  address: string;
+  spokenAddress: string;
+  addressVariant: TextVariant;
+};
+
+// The wording stays neutral: on iOS a rejected call may only mean that the user tapped Cancel.
+function getFallbackContent(action: CrisisAction): FallbackContent {
+  switch (action.channel) {
+    case 'call': {
+      const isCrisisLine = action.phoneNumber === CRISIS_LINE.callNumber;
+      return {
+        title: isCrisisLine ? `Call the ${CRISIS_LINE.name}` : 'Call this number',
+        message: 'If this device can’t make calls, use another phone.',
+        address: isCrisisLine ? CRISIS_LINE.callInstruction : action.phoneNumber,
+        spokenAddress: isCrisisLine
+          ? CRISIS_LINE.spokenCallInstruction
+          : [...action.phoneNumber].join(' '),
+        addressVariant: 'heading',
+      };
+    }
+    case 'text':
+      return {
+        title: `Text the ${CRISIS_LINE.name}`,
+        message: 'Send any message to this number. If this device can’t text, use another phone.',
+        address: CRISIS_LINE.textNumber,
+        spokenAddress: CRISIS_LINE.spokenTextNumber,
+        addressVariant: 'heading',
+      };
+    case 'chat':
+      return {
+        title: `Chat with the ${CRISIS_LINE.name}`,
+        message: 'Open this address in any browser. Chat needs an internet connection.',
+        address: CRISIS_LINE.chatUrl,
+        spokenAddress: CRISIS_LINE.chatUrl,
+        addressVariant: 'bodyStrong',
+      };
+  }
+}
+
+export function CrisisFallbackDialog({ action }: { action: CrisisAction }): ReactElement {
+  const runCrisisAction = useCrisisAction();
+  const { title, message, address, spokenAddress, addressVariant } = getFallbackContent(action);
+
+  return (
+    <Dialog title={title} message={message} onDismiss={hideCrisisFallback}>
+      <View className="mb-2 rounded-card bg-danger-container p-4">
+        <Text
+          selectable
+          aria-label={spokenAddress}
+          variant={addressVariant}
+          color="danger"
+          className="text-center"
+        >
+          {address}
+        </Text>
+      </View>
+      <Button label="Try again" onPress={() => runCrisisAction(action)} />
+      <Button label="Close" variant="plain" onPress={hideCrisisFallback} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useHaptics } from '@/src/hooks/useHaptics';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props = {
+  title: string;
+  description?: string;
+  leading?: ReactNode;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+/** A full-width radio option. Its parent has the role `radiogroup`. */
+export function ChoiceCard({
+  title,
+  description,
+  leading,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
+  const playHaptic = useHaptics();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={description ? `${title}, ${description}` : title}
+      aria-checked={isSelected}
+      onPress={() => {
+        playHaptic('select');
+        onPress();
+      }}
+      className={`min-h-14 flex-row items-center gap-3 rounded-card border px-3.5 py-2.5 ${isSelected ? 'border-primary bg-primary-container' : 'border-border bg-surface'}`}
+    >
+      {leading}
+      <View className="flex-1">
+        <Text variant="bodyStrong" color={isSelected ? 'onPrimaryContainer' : 'foreground'}>
+          {title}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="foregroundMuted">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={26}
+        color={isSelected ? 'primary' : 'outline'}
+      />
+    </Touchable>
+  );
+}

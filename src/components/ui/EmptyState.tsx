@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from './Icon';
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+import type { Tone } from './tones';
+
+type Props = {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** The action. */
+  children?: ReactNode;
+};
+
+export function EmptyState({ title, message, icon, tone, children }: Props): ReactElement {
+  return (
+    <View className="gap-4 py-2">
+      <Illustration icon={icon} tone={tone} />
+      <View className="gap-1 px-2">
+        <Text role="heading" variant="section" className="text-center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="foregroundSecondary" className="text-center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}

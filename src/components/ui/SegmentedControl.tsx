@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useHaptics } from '@/src/hooks/useHaptics';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props<Value> = {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  /** A value that is not among `options` selects nothing. */
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+};
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  const playHaptic = useHaptics();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-tile bg-surface-muted p-0.5"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => {
+              playHaptic('select');
+              onChange(option.value);
+            }}
+            className={`min-h-12 min-w-14 max-w-full grow items-center justify-center rounded-[12px] border px-1.5 ${isSelected ? 'border-outline bg-surface' : 'border-transparent bg-transparent'}`}
+          >
+            <Text
+              variant="captionStrong"
+              color={isSelected ? 'foreground' : 'foregroundSecondary'}
+              className="text-center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

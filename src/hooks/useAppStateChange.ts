@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+export function useAppStateChange(onChange: (status: AppStateStatus) => void): void {
+  const handleChange = useEffectEvent(onChange);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => handleChange(status));
+    return () => subscription.remove();
+  }, []);
+}
+
+/** Calls `onForeground` each time the app becomes active. It is not called on mount. */
+export function useForeground(onForeground: () => void): void {
+  useAppStateChange((status) => {
+    if (status === 'active') onForeground();
+  });
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CrisisBar } from '@/src/components/crisis/CrisisBar';
+import { CrisisFallbackDialog } from '@/src/components/crisis/CrisisFallbackDialog';
+import { PlayerOverlay } from '@/src/components/player/PlayerOverlay';
+import { Layer } from '@/src/components/ui/Layer';
+import { useCacheCleanup } from '@/src/hooks/useCacheCleanup';
+import { useClockRefresh } from '@/src/hooks/useClockRefresh';
+import { useJournalPersistence } from '@/src/hooks/useJournalPersistence';
+import { usePlayerLinks } from '@/src/hooks/usePlayerLinks';
+import { useCrisisFallbackStore } from '@/src/stores/crisisFallbackStore';
+import { useIsPlayerOpen } from '@/src/stores/playerStore';
+
+import { JournalLayer } from './JournalLayer';
+
+/** The crisis bar, and below it from back to front: the journal, the player, the crisis fallback. */
+export function AppLayers(): ReactElement {
+  useJournalPersistence();
+  useClockRefresh();
+  usePlayerLinks();
+  useCacheCleanup();
+  const isPlayerOpen = useIsPlayerOpen();
+  const failedCrisisAction = useCrisisFallbackStore((state) => state.failedAction);
+
+  return (
+    <>
+      <CrisisBar />
+      <View className="flex-1 overflow-hidden">
+        <Layer isCovered={failedCrisisAction !== null}>
+          <Layer isCovered={isPlayerOpen}>
+            <JournalLayer />
+          </Layer>
+          <PlayerOverlay />
+        </Layer>
+        {failedCrisisAction && <CrisisFallbackDialog action={failedCrisisAction} />}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { DialogHost } from '@/src/components/app/DialogHost';
+import { ErrorBoundary } from '@/src/components/app/ErrorBoundary';
+import { NoticeArea } from '@/src/components/app/NoticeArea';
+import { ToastHost } from '@/src/components/app/ToastHost';
+import { LoadingScreen } from '@/src/screens/LoadingScreen';
+import { RecoveryScreen } from '@/src/screens/RecoveryScreen';
+import { useStorageStatusStore } from '@/src/stores/storageStatusStore';
+
+import { RootNavigator } from './RootNavigator';
+
+/** Everything that shows stored data: the navigator or the recovery screen, with their dialogs. */
+export function JournalLayer(): ReactElement {
+  const loadStatus = useStorageStatusStore((state) => state.loadStatus);
+  if (loadStatus === 'loading') return <LoadingScreen />;
+
+  return (
+    <>
+      <DialogHost>
+        <NoticeArea />
+        {loadStatus === 'ready' ? (
+          <ErrorBoundary
+            renderFallback={(retry) => <RecoveryScreen cause="renderError" onRetry={retry} />}
+          >
+            <RootNavigator />
+          </ErrorBoundary>
+        ) : (
+          <RecoveryScreen cause={loadStatus} />
+        )}
+      </DialogHost>
+      <ToastHost />
+    </>
+  );
+}

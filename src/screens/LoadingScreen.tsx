@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useTheme } from '@/src/hooks/useTheme';
+
+export function LoadingScreen(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View className="flex-1 items-center justify-center">
+      <ActivityIndicator aria-label="Opening your journal" size="large" color={colors.primary} />
+    </View>
+  );
+}

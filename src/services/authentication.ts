@@ -1,0 +1,3 @@
+export interface Authentication {}
+
+export const deviceAuthentication: Authentication = {};

@@ -1,0 +1,3 @@
+export interface Billing {}
+
+export const deviceBilling: Billing = {};

@@ -1,0 +1,3 @@
+export interface Ocr {}
+
+export const deviceOcr: Ocr = {};
