@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { getButton, pressDialogButton } from '@/test/support/queries';
+import { renderApp } from '@/test/support/renderApp';
+
+const CHAT_URL = 'https://www.veteranscrisisline.net/get-help-now/chat/';
+
+test.each([
+  [/^Call the/, 'tel:988'],
+  [/^Text the/, 'sms:838255'],
+  [/^Chat with/, CHAT_URL],
+])('%s opens %s in one tap', async (name, url) => {
+  const { user, services } = await renderApp();
+
+  await user.press(getButton(name));
+
+  expect(services.crisisLinks.requestedUrls).toEqual([url]);
+});
+
+test.each([
+  [/^Call the/, '988, then press 1'],
+  [/^Text the/, '838255'],
+  [/^Chat with/, CHAT_URL],
+])('%s shows %s when the device cannot open it', async (name, address) => {
+  const { user } = await renderApp({ fakeOptions: { crisis: 'unavailable' } });
+
+  await user.press(getButton(name));
+
+  expect(screen.getByText(address)).toBeOnTheScreen();
+});
+
+test('Try again repeats the call', async () => {
+  const { user, services } = await renderApp({ fakeOptions: { crisis: 'unavailable' } });
+  await user.press(getButton(/^Call the/));
+
+  await pressDialogButton(user, 'Try again');
+
+  expect(services.crisisLinks.requestedUrls).toEqual(['tel:988', 'tel:988']);
+});
+
+test('Call works while a text is still pending', async () => {
+  const { user, services } = await renderApp({
+    arrange: ({ crisisLinks }) => (crisisLinks.composeText = () => new Promise(() => {})),
+  });
+  await user.press(getButton(/^Text the/));
+
+  await user.press(getButton(/^Call the/));
+
+  expect(services.crisisLinks.requestedUrls).toEqual(['tel:988']);
+});

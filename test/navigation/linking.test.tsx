@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+
+import { openLink, renderApp } from '@/test/support/renderApp';
+
+test('a launch link opens its tab', async () => {
+  await renderApp({ path: '/insights' });
+
+  expect(screen.getByRole('tab', { name: 'Insights' })).toBeSelected();
+});
+
+test('a link opens its tab while the app is running', async () => {
+  await renderApp();
+
+  await openLink('/coping');
+
+  expect(screen.getByRole('tab', { name: 'Coping' })).toBeSelected();
+});
+
+test('a screen opened by a link goes back to Home', async () => {
+  const { user } = await renderApp({ path: '/history' });
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('a link does not bypass onboarding', async () => {
+  await renderApp({ path: '/sessions', settings: { onboarded: false } });
+
+  expect(screen.queryByRole('tab', { name: 'Sessions' })).not.toBeOnTheScreen();
+});
