@@ -1,6 +1,10 @@
 import { useStore } from 'zustand';
 
-import { EMPTY_EMERGENCY_CARD, type EmergencyCard } from '@/src/types/emergencyCard';
+import {
+  EMPTY_EMERGENCY_CARD,
+  type EmergencyCard,
+  type EmergencyCardFieldName,
+} from '@/src/types/emergencyCard';
 
 import { createValueStore } from './persistence/createValueStore';
 
@@ -8,6 +12,10 @@ export const emergencyCardStore = createValueStore('emergencyCard', EMPTY_EMERGE
 
 export function useEmergencyCard(): EmergencyCard {
   return useStore(emergencyCardStore.state);
+}
+
+export function useEmergencyCardField(fieldName: EmergencyCardFieldName): string {
+  return useStore(emergencyCardStore.state, (card) => card[fieldName]);
 }
 
 export function updateEmergencyCard(changes: Partial<EmergencyCard>): void {

@@ -26,6 +26,7 @@ export const emergencyCardSchema = z.object({
 });
 
 export type EmergencyCard = z.infer<typeof emergencyCardSchema>;
+export type EmergencyCardFieldName = keyof EmergencyCard;
 
 export const EMPTY_EMERGENCY_CARD: EmergencyCard = {
   name: '',
