@@ -1,0 +1,6 @@
+export const DAYS_PER_WEEK = 7;
+
+/** Returns the fewest whole weeks per bucket that split `dayCount` into `maxBucketCount` or fewer. */
+export function getBucketWeekCount(dayCount: number, maxBucketCount: number): number {
+  return Math.ceil(dayCount / DAYS_PER_WEEK / maxBucketCount);
+}
