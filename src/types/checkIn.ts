@@ -7,10 +7,15 @@ import {
   dateSchema,
   idSchema,
   recordFields,
+  type RecordFields,
 } from './common';
 
 export const CLUSTER_IDS = ['intrusion', 'avoidance', 'moodThinking', 'alertness'] as const;
+/** `CheckIn.step` is an index of this list. */
+export const CHECK_IN_STEP_IDS = [...CLUSTER_IDS, 'mood', 'sleep', 'triggers', 'review'] as const;
+export const REVIEW_STEP_INDEX = CHECK_IN_STEP_IDS.length - 1;
 export const MAX_CLUSTER_RATING = 4;
+export const MIN_MOOD = 1;
 export const MAX_SEVERITY = CLUSTER_IDS.length * MAX_CLUSTER_RATING;
 export const MAX_SLEEP_HOURS = 16;
 export const SLEEP_HOURS_INCREMENT = 0.5;
@@ -24,12 +29,12 @@ export const checkInSchema = z
     ...recordFields,
     date: dateSchema,
     status: z.enum(['draft', 'complete']),
-    step: createIntegerSchema(0, 7),
+    step: createIntegerSchema(0, REVIEW_STEP_INDEX),
     intrusion: clusterRatingSchema,
     avoidance: clusterRatingSchema,
     moodThinking: clusterRatingSchema,
     alertness: clusterRatingSchema,
-    mood: z.nullable(createIntegerSchema(1, 5)),
+    mood: z.nullable(createIntegerSchema(MIN_MOOD, 5)),
     sleepHours: z.nullable(
       createNumberSchema(0, MAX_SLEEP_HOURS).check(z.multipleOf(SLEEP_HOURS_INCREMENT)),
     ),
@@ -48,3 +53,18 @@ export const checkInSchema = z
 
 export type CheckIn = z.infer<typeof checkInSchema>;
 export type ClusterId = (typeof CLUSTER_IDS)[number];
+export type CheckInStepId = (typeof CHECK_IN_STEP_IDS)[number];
+export type CheckInAnswers = Omit<CheckIn, keyof RecordFields | 'date' | 'status' | 'step'>;
+
+export const EMPTY_ANSWERS: CheckInAnswers = {
+  intrusion: null,
+  avoidance: null,
+  moodThinking: null,
+  alertness: null,
+  mood: null,
+  sleepHours: null,
+  sleepQuality: null,
+  hadNightmares: false,
+  triggerIds: [],
+  triggerNote: '',
+};

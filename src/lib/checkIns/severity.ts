@@ -1,9 +1,17 @@
-import { MAX_CLUSTER_RATING, MAX_SEVERITY, type CheckIn } from '@/src/types/checkIn';
+import {
+  MAX_CLUSTER_RATING,
+  MAX_SEVERITY,
+  type CheckIn,
+  type CheckInAnswers,
+} from '@/src/types/checkIn';
 
 /** Returns the sum of the four cluster ratings (0–16), or null for a draft. */
 export function getSeverity(checkIn: CheckIn): number | null {
-  if (checkIn.status !== 'complete') return null;
-  const { intrusion, avoidance, moodThinking, alertness } = checkIn;
+  return checkIn.status === 'complete' ? sumClusterRatings(checkIn) : null;
+}
+
+export function sumClusterRatings(answers: CheckInAnswers): number {
+  const { intrusion, avoidance, moodThinking, alertness } = answers;
   return (intrusion ?? 0) + (avoidance ?? 0) + (moodThinking ?? 0) + (alertness ?? 0);
 }
 

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ContentColumn } from '@/src/components/ui/ContentColumn';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
+import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
+import { StepProgress } from '@/src/components/ui/StepProgress';
+import type { CheckInSteps } from '@/src/hooks/useCheckInSteps';
+import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
+import { CHECK_IN_STEP_IDS } from '@/src/types/checkIn';
+
+type Props = {
+  title: string;
+  steps: CheckInSteps;
+  onClose: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+};
+
+/** Key it by step: each mount starts scrolled to the top and ignores a double tap's second tap. */
+export function StepLayout({ title, steps, onClose, footer, children }: Props): ReactElement {
+  const isGuarding = useDoubleTapGuard();
+  const guardClass =
+    isGuarding || steps.isAdvancing ? 'pointer-events-none' : 'pointer-events-auto';
+
+  const backButton = steps.hasPreviousStep && (
+    <View className={guardClass}>
+      <IconButton icon="chevron-back" label="Back" onPress={steps.showPreviousStep} />
+    </View>
+  );
+
+  return (
+    <ScreenLayout
+      header={
+        <>
+          <ScreenHeader
+            title={title}
+            leading={backButton}
+            trailing={<IconButton icon="close" label="Close" onPress={onClose} />}
+          />
+          <ContentColumn className="pb-1.5">
+            <StepProgress stepIndex={steps.stepIndex} stepCount={CHECK_IN_STEP_IDS.length} />
+          </ContentColumn>
+        </>
+      }
+      footer={<View className={guardClass}>{footer}</View>}
+    >
+      <View className={`gap-4 ${guardClass}`}>{children}</View>
+    </ScreenLayout>
+  );
+}

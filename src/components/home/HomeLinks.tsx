@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { BreakHomeRow } from '@/src/components/breaks/BreakHomeRow';
+import { IconTile } from '@/src/components/ui/IconTile';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { RowGroup } from '@/src/components/ui/RowGroup';
+
+export function HomeLinks(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <BreakHomeRow />
+      <ListRow
+        title="Report for your provider"
+        subtitle="A PDF of what you choose"
+        leading={<IconTile icon="document-text" tone="info" />}
+        onPress={() => navigation.navigate('Report')}
+      />
+      <ListRow
+        title="Crisis help"
+        subtitle="Ways to reach a person, at any hour"
+        leading={<IconTile icon="help-buoy" tone="danger" />}
+        onPress={() => navigation.navigate('CrisisHelp')}
+      />
+      <ListRow
+        title="History"
+        subtitle="Look back, or fill in a day"
+        leading={<IconTile icon="calendar" />}
+        onPress={() => navigation.navigate('History')}
+      />
+    </RowGroup>
+  );
+}

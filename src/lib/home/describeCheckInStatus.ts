@@ -1,0 +1,30 @@
+import { formatStepNumber, getInitialStepIndex } from '@/src/lib/checkIns/checkInSteps';
+import { formatMoodAndSleep, formatSeverity } from '@/src/lib/checkIns/formatAnswers';
+import { sumClusterRatings } from '@/src/lib/checkIns/severity';
+import { joinDetails } from '@/src/lib/text/joinDetails';
+import type { CheckIn } from '@/src/types/checkIn';
+
+type StatusText = { title: string; message: string; actionLabel: string };
+
+/** Returns Home's text for today's `checkIn`, which is undefined until it is started. */
+export function describeCheckInStatus(checkIn: CheckIn | undefined): StatusText {
+  if (!checkIn) {
+    return {
+      title: 'No check-in today',
+      message: 'Eight short steps. Under two minutes.',
+      actionLabel: 'Start check-in',
+    };
+  }
+  if (checkIn.status === 'draft') {
+    return {
+      title: 'Check-in in progress',
+      message: `${formatStepNumber(getInitialStepIndex(checkIn))}. Your answers are saved.`,
+      actionLabel: 'Resume check-in',
+    };
+  }
+  return {
+    title: 'Check-in done',
+    message: joinDetails([formatSeverity(sumClusterRatings(checkIn)), formatMoodAndSleep(checkIn)]),
+    actionLabel: 'Edit check-in',
+  };
+}
