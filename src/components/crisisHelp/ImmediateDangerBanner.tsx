@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
+import { EMERGENCY_NUMBER } from '@/src/constants/crisisChannels';
+import { useCrisisAction } from '@/src/hooks/useCrisisAction';
+import { spellOutDigits } from '@/src/lib/crisisHelp/spellOutDigits';
+
+const CALL_LABEL = `Call ${EMERGENCY_NUMBER}`;
+
+export function ImmediateDangerBanner(): ReactElement {
+  const runCrisisAction = useCrisisAction();
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2 rounded-card bg-danger-container py-2.5 pl-4 pr-2.5">
+      <Text variant="bodyStrong" color="danger" className="max-w-full">
+        In immediate danger?
+      </Text>
+      <Touchable
+        role="button"
+        aria-label={spellOutDigits(CALL_LABEL)}
+        onPress={() => runCrisisAction({ channel: 'call', phoneNumber: EMERGENCY_NUMBER })}
+        className="min-h-12 flex-row items-center gap-2 rounded-tile bg-danger px-4"
+      >
+        <Icon name="call" size={18} color="dangerContainer" />
+        <Text variant="bodyStrong" color="dangerContainer">
+          {CALL_LABEL}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}

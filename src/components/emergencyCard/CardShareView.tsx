@@ -1,0 +1,56 @@
+import { useRef, type ReactElement } from 'react';
+import type { View } from 'react-native';
+
+import { Button } from '@/src/components/ui/Button';
+import { ButtonRow } from '@/src/components/ui/ButtonRow';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { SubScreen } from '@/src/components/ui/SubScreen';
+import { Text } from '@/src/components/ui/Text';
+import { useCardSharing, type CardFormat } from '@/src/hooks/useCardSharing';
+import type { CardContent } from '@/src/lib/emergencyCard/getCardContent';
+
+import { CardPreview } from './CardPreview';
+
+const SHARE_ERRORS: Record<CardFormat, string> = {
+  image: 'Couldn’t share the image. Try again, or share the PDF.',
+  pdf: 'Couldn’t share the PDF. Try again, or share the image.',
+};
+
+type Props = { content: CardContent; onEdit: () => void };
+
+export function CardShareView({ content, onEdit }: Props): ReactElement {
+  const cardRef = useRef<View>(null);
+  const { pendingFormat, failedFormat, shareCard } = useCardSharing(content, cardRef);
+
+  return (
+    <SubScreen
+      title="Emergency card"
+      action={<IconButton icon="create-outline" label="Edit card" onPress={onEdit} />}
+      footer={
+        <>
+          <FieldError message={failedFormat && SHARE_ERRORS[failedFormat]} />
+          <ButtonRow>
+            <Button
+              label="Share PDF"
+              variant="secondary"
+              isBusy={pendingFormat === 'pdf'}
+              onPress={() => shareCard('pdf')}
+            />
+            <Button
+              label="Share image"
+              icon="share-outline"
+              isBusy={pendingFormat === 'image'}
+              onPress={() => shareCard('image')}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <CardPreview content={content} captureTargetRef={cardRef} />
+      <Text variant="caption" color="foregroundMuted" className="text-center">
+        Only what you filled in is shown.
+      </Text>
+    </SubScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import { formatFullDate, formatShortDate } from '@/src/lib/dates/formatDates';
+import type { ToleranceBreak } from '@/src/types/toleranceBreak';
+
+import { getBreakRange } from './getBreakRange';
+
+/** Returns the completed and ended breaks, latest start first. */
+export function listPastBreaks(breaks: ToleranceBreak[]): ToleranceBreak[] {
+  return breaks
+    .filter(({ status }) => status !== 'active')
+    .sort(
+      (first, second) =>
+        Date.parse(second.startDate) - Date.parse(first.startDate) ||
+        Date.parse(second.createdAt) - Date.parse(first.createdAt),
+    );
+}
+
+/** `Nov 9 – Nov 18, 2026`, or `Planned for Jan 20, 2027` for a break that has no days. */
+export function formatBreakDates(toleranceBreak: ToleranceBreak, today: string): string {
+  const range = getBreakRange(toleranceBreak, today);
+  if (!range) return `Planned for ${formatFullDate(toleranceBreak.startDate)}`;
+
+  const { startDate, endDate } = range;
+  if (startDate === endDate) return formatFullDate(startDate);
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const startText = isSameYear ? formatShortDate(startDate) : formatFullDate(startDate);
+  return `${startText} – ${formatFullDate(endDate)}`;
+}
