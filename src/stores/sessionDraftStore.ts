@@ -25,8 +25,15 @@ export const sessionDraftStore = createCollectionStore<SessionDraft>({
 /** True from a scan that began outside the editor until the editor has opened on its result. */
 export const useScanHandoffStore = create<{ isPending: boolean }>(() => ({ isPending: false }));
 
+/** `sessionId` is undefined for a new session. */
+export function getDraftId(sessionId: string | undefined): string {
+  return sessionId ?? NEW_SESSION_DRAFT_ID;
+}
+
 export function useSessionDraft(draftId: string): SessionDraft | undefined {
-  return useStore(sessionDraftStore.state, () => findSessionDraft(draftId));
+  return useStore(sessionDraftStore.state, ({ records }) =>
+    records.find(({ id }) => id === draftId),
+  );
 }
 
 export function findSessionDraft(draftId: string): SessionDraft | undefined {

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
 import { getSessionKey } from '@/src/lib/storage/storageKeys';
-import type { Session } from '@/src/types/session';
+import type { Session, SessionValues } from '@/src/types/session';
 
 import { createCollectionStore } from './persistence/createCollectionStore';
-import { applyRecordChanges } from './recordFields';
+import { applyRecordChanges, createRecordFields } from './recordFields';
 
 export const sessionStore = createCollectionStore<Session>({
   name: 'sessions',
@@ -18,4 +18,11 @@ export function useSessions(): Session[] {
 
 export function rateSession(session: Session, helped: number): void {
   sessionStore.saveRecord(applyRecordChanges(session, { helped }));
+}
+
+/** Updates `session` with `values`, or creates a session if `session` is undefined. */
+export function saveSession(session: Session | undefined, values: SessionValues): void {
+  sessionStore.saveRecord(
+    session ? applyRecordChanges(session, values) : { ...createRecordFields(), ...values },
+  );
 }

@@ -6,6 +6,7 @@ import {
   idSchema,
   recordFields,
   timestampSchema,
+  type RecordFields,
 } from './common';
 
 export const METHODS = [
@@ -37,3 +38,4 @@ export const sessionSchema = z.object({
 
 export type Session = z.infer<typeof sessionSchema>;
 export type Method = Session['method'];
+export type SessionValues = Omit<Session, keyof RecordFields>;

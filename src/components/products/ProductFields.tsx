@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { FieldFrame } from '@/src/components/ui/FieldFrame';
@@ -39,6 +39,8 @@ type Props = {
   hints?: Partial<Record<ProductField, string>>;
   /** Fields that hold text are shown regardless, so that no hidden value is ever saved. */
   potencyFields: PotencyFields;
+  /** The container of the potency fields, for scrolling to their errors. */
+  potencyRef?: Ref<View>;
   /** Shown above the potency fields. */
   children?: ReactNode;
 };
@@ -49,6 +51,7 @@ export function ProductFields({
   errors = {},
   hints = {},
   potencyFields,
+  potencyRef,
   children,
 }: Props): ReactElement {
   const hasPercentText = useHasHeldText(form, PERCENT_FIELDS);
@@ -96,10 +99,12 @@ export function ProductFields({
         />
       </FieldFrame>
       {children}
-      {(potencyFields !== 'serving' || hasPercentText) &&
-        renderQuantityFields(PERCENT_FIELDS, getPotencyUnit(form.unitsPct))}
-      {(potencyFields !== 'percent' || hasServingText) &&
-        renderQuantityFields(SERVING_FIELDS, 'mg')}
+      <View ref={potencyRef} className="gap-3">
+        {(potencyFields !== 'serving' || hasPercentText) &&
+          renderQuantityFields(PERCENT_FIELDS, getPotencyUnit(form.unitsPct))}
+        {(potencyFields !== 'percent' || hasServingText) &&
+          renderQuantityFields(SERVING_FIELDS, 'mg')}
+      </View>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { PRODUCT_TYPE_LABELS } from '@/src/constants/labels';
 import { formatDecimal } from '@/src/lib/text/formatNumbers';
 import { joinDetails } from '@/src/lib/text/joinDetails';
 import type { ProductValues } from '@/src/types/product';
@@ -23,5 +24,13 @@ export function formatProductPotency(product: ProductValues, unitsPct: boolean):
     cbdPct !== null && `CBD ${formatPotency(cbdPct, unitsPct)}`,
     thcMg !== null && `${formatDecimal(thcMg)} mg THC`,
     cbdMg !== null && `${formatDecimal(cbdMg)} mg CBD`,
+  ]);
+}
+
+/** `Sativa · THC 6.2% · CBD 9.8%`; empty when nothing is known. */
+export function formatProductDetails(product: ProductValues, unitsPct: boolean): string {
+  return joinDetails([
+    product.type !== 'unknown' && PRODUCT_TYPE_LABELS[product.type],
+    formatProductPotency(product, unitsPct),
   ]);
 }

@@ -1,7 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { ProductEditor } from '@/src/components/products/ProductEditor';
+import { EmptyState } from '@/src/components/ui/EmptyState';
 import { StackScreen } from '@/src/components/ui/StackScreen';
+import type { ScreenProps } from '@/src/navigation/routes';
+import { useProduct } from '@/src/stores/productStore';
 
-export function ProductEditorScreen(): ReactElement {
-  return <StackScreen title="ProductEditor" />;
+export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>): ReactElement {
+  const product = useProduct(route.params.productId);
+  if (product) return <ProductEditor key={product.id} product={product} />;
+
+  return (
+    <StackScreen title="Edit product">
+      <EmptyState icon="pricetag" title="This product is no longer in your journal" />
+    </StackScreen>
+  );
 }

@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+
+import { Chip } from '@/src/components/ui/Chip';
+import { FieldError } from '@/src/components/ui/FieldError';
+import { Section } from '@/src/components/ui/Section';
+import { CONDITIONS } from '@/src/constants/content';
+import { getConditionName } from '@/src/lib/content/contentLabels';
+import { listRecentConditionIds } from '@/src/lib/sessions/listRecentConditionIds';
+import { useSessions } from '@/src/stores/sessionStore';
+
+import { CheckboxChips } from './CheckboxChips';
+
+const TITLE = 'What was it for?';
+const ALL_IDS = CONDITIONS.map(({ id }) => id);
+const COMMON_IDS = ALL_IDS.slice(0, 6);
+
+type Props = { conditionIds: string[]; error?: string; onChange: (conditionIds: string[]) => void };
+
+/** Starts with the common conditions and the user's own. The rest are one tap away. */
+export function ConditionsField({ conditionIds, error, onChange }: Props): ReactElement {
+  const sessions = useSessions();
+  const [visibleIds, setVisibleIds] = useState(() => [
+    ...new Set([...COMMON_IDS, ...listRecentConditionIds(sessions), ...conditionIds]),
+  ]);
+  const hiddenIds = ALL_IDS.filter((id) => !visibleIds.includes(id));
+
+  return (
+    <Section title={TITLE}>
+      <FieldError message={error} />
+      <CheckboxChips
+        label={TITLE}
+        optionIds={visibleIds}
+        getOptionLabel={getConditionName}
+        selectedIds={conditionIds}
+        onChange={onChange}
+      >
+        {hiddenIds.length > 0 && (
+          <Chip
+            role="button"
+            label={`${hiddenIds.length} more`}
+            onPress={() => setVisibleIds([...visibleIds, ...hiddenIds])}
+          />
+        )}
+      </CheckboxChips>
+    </Section>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/src/components/ui/Button';
+import { EmptyState } from '@/src/components/ui/EmptyState';
+import { RowGroup } from '@/src/components/ui/RowGroup';
+import { StackScreen } from '@/src/components/ui/StackScreen';
+import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
+import { NEW_SESSION_DRAFT_ID, type SessionDraft } from '@/src/types/sessionDraft';
+
+import { DraftRow } from './DraftRow';
+
+type Props = { title: string; draft: SessionDraft; onResume: () => void; onDiscard: () => void };
+
+export function DraftPrompt({ title, draft, onResume, onDiscard }: Props): ReactElement {
+  const isGuarding = useDoubleTapGuard();
+  const isNewSession = draft.id === NEW_SESSION_DRAFT_ID;
+
+  return (
+    <StackScreen
+      title={title}
+      exitButton="close"
+      footer={
+        <>
+          <Button label="Resume" onPress={onResume} />
+          <Button label="Discard" variant="danger" onPress={() => !isGuarding && onDiscard()} />
+        </>
+      }
+    >
+      <EmptyState
+        icon="create"
+        title={isNewSession ? 'You have an unfinished session' : 'You have unsaved changes'}
+        message={
+          isNewSession
+            ? 'Pick up where you left off, or discard it and start over.'
+            : 'Pick up where you left off, or discard them and keep the session as it was.'
+        }
+      >
+        <RowGroup>
+          <DraftRow form={draft.form} />
+        </RowGroup>
+      </EmptyState>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/src/components/ui/Button';
+import { ContentColumn } from '@/src/components/ui/ContentColumn';
+import { EmptyState } from '@/src/components/ui/EmptyState';
+import { getConditionName } from '@/src/lib/content/contentLabels';
+
+type Props = { conditionId: string | null; onLog: () => void; onClearFilter: () => void };
+
+export function EmptySessionList({ conditionId, onLog, onClearFilter }: Props): ReactElement {
+  return (
+    <ContentColumn className="pt-3">
+      {conditionId === null ? (
+        <EmptyState
+          title="No sessions yet"
+          message="Note what you used and how it went, and you’ll see what helps over time."
+        >
+          <Button label="Log your first session" icon="add" onPress={onLog} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="funnel"
+          title="No matching sessions"
+          message={`You haven’t logged a session for ${getConditionName(conditionId)}.`}
+        >
+          <Button label="Show all sessions" variant="secondary" onPress={onClearFilter} />
+        </EmptyState>
+      )}
+    </ContentColumn>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/src/components/ui/IconButton';
+import { IconTile } from '@/src/components/ui/IconTile';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { formatProductDetails, getProductName } from '@/src/lib/products/formatProduct';
+import { useSetting } from '@/src/stores/settingsStore';
+import type { Product } from '@/src/types/product';
+import type { Method } from '@/src/types/session';
+
+import { MethodTile } from './MethodTile';
+
+type Props = {
+  product: Product | undefined;
+  method: Method;
+  onPress: () => void;
+  onEdit: (() => void) | undefined;
+};
+
+/** Opens the product picker, and shows `product` once one is picked. */
+export function PickedProductRow({ product, method, onPress, onEdit }: Props): ReactElement {
+  const unitsPct = useSetting('unitsPct');
+  return (
+    <View className="-my-3 flex-row items-center gap-1">
+      <View className="flex-1">
+        {product ? (
+          <ListRow
+            title={getProductName(product)}
+            subtitle={formatProductDetails(product, unitsPct)}
+            accessibilityHint="Choose another product"
+            leading={<MethodTile method={method} />}
+            onPress={onPress}
+          />
+        ) : (
+          <ListRow
+            title="Choose a product"
+            subtitle="One you’ve used before"
+            leading={<IconTile icon="pricetag" />}
+            onPress={onPress}
+          />
+        )}
+      </View>
+      {onEdit && (
+        <View className="-mr-2">
+          <IconButton icon="create-outline" label="Edit product details" onPress={onEdit} />
+        </View>
+      )}
+    </View>
+  );
+}
