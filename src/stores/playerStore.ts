@@ -1,8 +1,29 @@
 import { create } from 'zustand';
 
+import { getCopingTool } from '@/src/lib/coping/copingTools';
+import {
+  advancePlayback,
+  createPlayback,
+  endPlayback,
+  pausePlayback,
+  resumePlayback,
+  skipPlaybackStep,
+  type Playback,
+} from '@/src/lib/coping/playback';
+import { createTimeline } from '@/src/lib/coping/timeline';
+import type { CopingRun } from '@/src/types/copingRun';
+import type { CopingScript } from '@/src/types/copingTool';
+
+import { copingRunStore, logCopingRunStart, updateCopingRun } from './copingRunStore';
+
 export const BREATHING_TOOL_ID = 'slow-breathing';
 export const GROUNDING_TOOL_ID = 'five-senses';
 export const URGE_SURFING_TOOL_ID = 'urge-surfing';
+
+/** A run that is replaced sooner was a double tap that landed on two buttons. */
+const MIN_REPLACED_RUN_MS = 400;
+/** A run that is ended sooner is too short to ask about, so End closes the player. */
+const MIN_RATED_RUN_MS = 10_000;
 
 type PlayerRequest = {
   toolId: string;
@@ -10,17 +31,97 @@ type PlayerRequest = {
   prompt?: string;
 };
 
-export const usePlayerStore = create<{ request: PlayerRequest | null }>(() => ({ request: null }));
+export type ActiveRun = { record: CopingRun; script: CopingScript; playback: Playback };
+
+type PlayerState = {
+  request: PlayerRequest | null;
+  /** Null while the player is closed, or while the user chooses among a tool's scripts. */
+  activeRun: ActiveRun | null;
+};
+
+export const usePlayerStore = create<PlayerState>(() => ({ request: null, activeRun: null }));
 
 export function useIsPlayerOpen(): boolean {
   return usePlayerStore((state) => state.request !== null);
 }
 
-/** Opens the player above every screen, already running. */
+function createActiveRun(toolId: string, script: CopingScript): ActiveRun {
+  const playback = createPlayback(createTimeline(script), Date.now());
+  return { record: logCopingRunStart(toolId), script, playback };
+}
+
+function removeAccidentalRun({ record, playback }: ActiveRun): void {
+  const { elapsedMs } = advancePlayback(playback, Date.now());
+  if (!record.completed && elapsedMs < MIN_REPLACED_RUN_MS) copingRunStore.removeRecord(record);
+}
+
+/**
+ * Opens the player above every screen, already running unless the tool has several scripts to
+ * choose from. A request for the tool that is open continues its run.
+ */
 export function openPlayer(request: PlayerRequest): void {
-  usePlayerStore.setState({ request });
+  const { request: openRequest, activeRun } = usePlayerStore.getState();
+  if (openRequest?.toolId === request.toolId) return resumePlayer();
+  if (activeRun) removeAccidentalRun(activeRun);
+
+  const [script, ...otherScripts] = getCopingTool(request.toolId).scripts;
+  usePlayerStore.setState({
+    request,
+    activeRun: script && otherScripts.length === 0 ? createActiveRun(request.toolId, script) : null,
+  });
+}
+
+/** Starts the open tool with the chosen `script`. */
+export function startScript(script: CopingScript): void {
+  const { request, activeRun } = usePlayerStore.getState();
+  if (!request || activeRun) return;
+  usePlayerStore.setState({ activeRun: createActiveRun(request.toolId, script) });
 }
 
 export function closePlayer(): void {
-  usePlayerStore.setState({ request: null });
+  usePlayerStore.setState({ request: null, activeRun: null });
+}
+
+function updatePlayback(applyTransition: (playback: Playback, nowMs: number) => Playback): void {
+  const { activeRun } = usePlayerStore.getState();
+  if (!activeRun) return;
+
+  const playback = applyTransition(activeRun.playback, Date.now());
+  const record =
+    playback.status === 'finished' && !activeRun.record.completed
+      ? updateCopingRun(activeRun.record, { completed: true })
+      : activeRun.record;
+  usePlayerStore.setState({ activeRun: { ...activeRun, playback, record } });
+}
+
+export function advancePlayer(): void {
+  updatePlayback(advancePlayback);
+}
+
+export function pausePlayer(): void {
+  updatePlayback(pausePlayback);
+}
+
+/** Also repeats a finished script, as part of the same run. */
+export function resumePlayer(): void {
+  updatePlayback(resumePlayback);
+}
+
+export function skipPlayerStep(): void {
+  updatePlayback(skipPlaybackStep);
+}
+
+export function endPlayer(): void {
+  updatePlayback(endPlayback);
+  const { activeRun } = usePlayerStore.getState();
+  if (activeRun && activeRun.playback.elapsedMs < MIN_RATED_RUN_MS && !activeRun.record.completed) {
+    closePlayer();
+  }
+}
+
+export function setRunOutcome(outcome: CopingRun['outcome']): void {
+  const { activeRun } = usePlayerStore.getState();
+  if (!activeRun) return;
+  const record = updateCopingRun(activeRun.record, { outcome });
+  usePlayerStore.setState({ activeRun: { ...activeRun, record } });
 }

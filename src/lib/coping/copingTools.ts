@@ -1,14 +1,29 @@
-const TOOL_NAME_BY_ID = new Map([
-  ['slow-breathing', 'Slow breathing'],
-  ['five-senses', 'Five senses'],
-  ['box-breathing', 'Box breathing'],
-  ['after-nightmare', 'After a nightmare'],
-  ['muscle-relaxation', 'Muscle relaxation'],
-  ['sleep-visualization', 'Sleep visualization'],
-  ['urge-surfing', 'Urge surfing'],
-]);
+import { COPING_TOOLS } from '@/src/constants/copingTools';
+import type { CopingTool } from '@/src/types/copingTool';
+
+const TOOL_BY_ID = new Map(COPING_TOOLS.map((tool) => [tool.id, tool]));
+
+export function getCopingTool(toolId: string): CopingTool {
+  const tool = TOOL_BY_ID.get(toolId);
+  if (!tool) throw new Error(`Unknown toolId "${toolId}"`);
+  return tool;
+}
 
 /** A restored run can refer to a `toolId` that this version does not bundle. */
 export function getCopingToolName(toolId: string): string {
-  return TOOL_NAME_BY_ID.get(toolId) ?? 'Coping tool';
+  return TOOL_BY_ID.get(toolId)?.name ?? 'Coping tool';
+}
+
+export function listCopingTools(section: CopingTool['section']): CopingTool[] {
+  return COPING_TOOLS.filter((tool) => tool.section === section);
+}
+
+/** A sleep tool is dark in both themes, and ends dim and silent. */
+export function isSleepTool(tool: CopingTool): boolean {
+  return tool.section === 'sleep';
+}
+
+/** `2 min` */
+export function formatToolDuration(tool: CopingTool): string {
+  return `${tool.durationMinutes} min`;
 }

@@ -1,7 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { ToolCard } from '@/src/components/coping/ToolCard';
+import { ToolRow } from '@/src/components/coping/ToolRow';
+import { IconTile } from '@/src/components/ui/IconTile';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { RowGroup } from '@/src/components/ui/RowGroup';
+import { Section } from '@/src/components/ui/Section';
 import { TabScreen } from '@/src/components/ui/TabScreen';
+import { listCopingTools } from '@/src/lib/coping/copingTools';
+import type { CopingTool } from '@/src/types/copingTool';
+
+const CARD_COUNT = 2;
+
+function renderToolRow(tool: CopingTool): ReactElement {
+  return <ToolRow key={tool.id} tool={tool} />;
+}
 
 export function CopingTab(): ReactElement {
-  return <TabScreen title="Coping" />;
+  const navigation = useNavigation();
+  const immediateTools = listCopingTools('now');
+
+  return (
+    <TabScreen title="Coping tools">
+      <Section title="Right now">
+        <View className="flex-row flex-wrap gap-3">
+          {immediateTools.slice(0, CARD_COUNT).map((tool) => (
+            <ToolCard key={tool.id} tool={tool} />
+          ))}
+        </View>
+        <RowGroup>{immediateTools.slice(CARD_COUNT).map(renderToolRow)}</RowGroup>
+      </Section>
+      <Section title="Can’t sleep">
+        <RowGroup>{listCopingTools('sleep').map(renderToolRow)}</RowGroup>
+      </Section>
+      <Section title="Cravings">
+        <RowGroup>
+          {listCopingTools('cravings').map(renderToolRow)}
+          <ListRow
+            title="Tolerance break"
+            subtitle="Set a goal and go day by day"
+            leading={<IconTile icon="calendar" />}
+            onPress={() => navigation.navigate('ToleranceBreak')}
+          />
+        </RowGroup>
+      </Section>
+      <Section title="More support">
+        <RowGroup>
+          <ListRow
+            title="Crisis help"
+            subtitle="Every way to reach a person"
+            leading={<IconTile icon="call" tone="danger" />}
+            onPress={() => navigation.navigate('CrisisHelp')}
+          />
+          <ListRow
+            title="Emergency card"
+            subtitle="Tell others how to help you"
+            leading={<IconTile icon="id-card" tone="caution" />}
+            onPress={() => navigation.navigate('EmergencyCard')}
+          />
+        </RowGroup>
+      </Section>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/src/components/ui/Icon';
+import { Text } from '@/src/components/ui/Text';
+import { TONE_STYLES } from '@/src/components/ui/tones';
+import { Touchable } from '@/src/components/ui/Touchable';
+import { Waves } from '@/src/components/ui/Waves';
+import { formatToolDuration } from '@/src/lib/coping/copingTools';
+import { openPlayer } from '@/src/stores/playerStore';
+import type { CopingTool } from '@/src/types/copingTool';
+
+/** Shares a wrapping row with another card, and takes the whole row when its name needs it. */
+export function ToolCard({ tool }: { tool: CopingTool }): ReactElement {
+  const { containerClass, color } = TONE_STYLES[tool.tone];
+  const duration = formatToolDuration(tool);
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={`${tool.name}, ${duration}`}
+      onPress={() => openPlayer({ toolId: tool.id })}
+      className={`min-h-32 min-w-[47%] max-w-full grow overflow-hidden rounded-card ${containerClass}`}
+    >
+      <Waves color={color} opacity={0.13} />
+      <View className="grow justify-between gap-4 py-4 pl-4 pr-1">
+        <Icon name={tool.icon} size={28} color={color} />
+        <View>
+          <Text variant="bodyStrong">{tool.name}</Text>
+          <Text variant="caption">{duration}</Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/src/components/ui/Button';
+import { ButtonRow } from '@/src/components/ui/ButtonRow';
+import { Notice } from '@/src/components/ui/Notice';
+import { Text } from '@/src/components/ui/Text';
+import { useCueFeedback } from '@/src/hooks/useCueFeedback';
+import { usePlaybackTimer } from '@/src/hooks/usePlaybackTimer';
+import { usePlayerMetrics } from '@/src/hooks/usePlayerMetrics';
+import { useSinglePress } from '@/src/hooks/useSinglePress';
+import { isSleepTool } from '@/src/lib/coping/copingTools';
+import { formatRemainingTime } from '@/src/lib/coping/formatRemainingTime';
+import { getCueAt, getRemainingSeconds } from '@/src/lib/coping/timeline';
+import { joinDetails } from '@/src/lib/text/joinDetails';
+import {
+  endPlayer,
+  pausePlayer,
+  resumePlayer,
+  skipPlayerStep,
+  type ActiveRun,
+} from '@/src/stores/playerStore';
+import type { CopingTool } from '@/src/types/copingTool';
+
+import { CueText } from './CueText';
+import { KeepAwake } from './KeepAwake';
+import { PlayerLayout } from './PlayerLayout';
+import { SpokenGuidanceButton } from './SpokenGuidanceButton';
+import { ToolAnimation } from './ToolAnimation';
+
+type Props = { tool: CopingTool; activeRun: ActiveRun; prompt?: string };
+
+export function PlaybackView({ tool, activeRun, prompt }: Props): ReactElement {
+  const { playback } = activeRun;
+  const { timeline, elapsedMs } = playback;
+  const cue = getCueAt(timeline, elapsedMs);
+  const isPlaying = playback.status === 'playing';
+  const isDim = isSleepTool(tool);
+  const remainingTime = formatRemainingTime(getRemainingSeconds(timeline.durationMs, elapsedMs));
+
+  const { animationSize, isCompact } = usePlayerMetrics();
+  const togglePause = useSinglePress(isPlaying ? pausePlayer : resumePlayer);
+  const skipStep = useSinglePress(skipPlayerStep);
+  usePlaybackTimer(playback);
+  useCueFeedback(isPlaying ? cue : null);
+
+  return (
+    <PlayerLayout
+      title={tool.name}
+      headerAction={<SpokenGuidanceButton />}
+      footer={
+        <ButtonRow>
+          <Button label="End" variant={isDim ? 'inverse' : 'secondary'} onPress={endPlayer} />
+          <Button
+            label={isPlaying ? 'Pause' : 'Resume'}
+            icon={isPlaying ? 'pause' : 'play'}
+            variant={isDim ? 'secondary' : 'primary'}
+            onPress={togglePause}
+          />
+        </ButtonRow>
+      }
+    >
+      {isPlaying && <KeepAwake />}
+      {prompt && cue.stepIndex === 0 ? (
+        <Notice icon="bulb" tone="caution" message={prompt} />
+      ) : null}
+      <View className={`grow items-center justify-center ${isCompact ? 'gap-3' : 'gap-8'}`}>
+        <ToolAnimation tool={tool} activeRun={activeRun} cue={cue} size={animationSize} />
+        <CueText cue={cue} isDim={isDim} isCompact={isCompact} />
+      </View>
+      <View className="-mb-4 -mr-3 -mt-3 flex-row flex-wrap items-center justify-between">
+        <Text variant="caption" color="foregroundMuted">
+          {joinDetails([!isPlaying && 'Paused', remainingTime])}
+        </Text>
+        <Button
+          label={tool.animation === 'body' && cue.focus ? 'Skip this area' : 'Skip'}
+          icon="play-skip-forward-outline"
+          variant="plain"
+          size="compact"
+          onPress={skipStep}
+        />
+      </View>
+    </PlayerLayout>
+  );
+}

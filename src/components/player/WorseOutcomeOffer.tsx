@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/src/components/ui/Button';
+import { Text } from '@/src/components/ui/Text';
+import { CRISIS_LINE } from '@/src/constants/crisisLine';
+import { UNMONITORED_NOTE } from '@/src/constants/labels';
+import { CALL_CRISIS_LINE, useCrisisAction } from '@/src/hooks/useCrisisAction';
+import { useAnnouncement } from '@/src/hooks/useScreenReader';
+import { getCopingToolName } from '@/src/lib/coping/copingTools';
+import { openPlayer } from '@/src/stores/playerStore';
+
+const TITLE = 'That can happen';
+
+export function WorseOutcomeOffer({
+  alternativeToolId,
+}: {
+  alternativeToolId: string;
+}): ReactElement {
+  const runCrisisAction = useCrisisAction();
+  useAnnouncement(`${TITLE}. Another tool and the crisis line are above.`);
+
+  return (
+    <View className="grow justify-center gap-3 pb-3">
+      <Text role="heading" variant="heading" className="text-center">
+        {TITLE}
+      </Text>
+      <Text color="foregroundSecondary" className="pb-2 text-center">
+        Try something different, or talk to a person. {UNMONITORED_NOTE} The {CRISIS_LINE.name}{' '}
+        answers at any hour.
+      </Text>
+      <Button
+        label={`Try ${getCopingToolName(alternativeToolId).toLowerCase()}`}
+        variant="secondary"
+        onPress={() => openPlayer({ toolId: alternativeToolId })}
+      />
+      <Button
+        label={`Call ${CRISIS_LINE.callInstruction}`}
+        accessibilityLabel={`Call ${CRISIS_LINE.spokenCallInstruction}`}
+        icon="call"
+        variant="danger"
+        onPress={() => runCrisisAction(CALL_CRISIS_LINE)}
+      />
+    </View>
+  );
+}
