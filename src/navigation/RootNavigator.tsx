@@ -1,8 +1,9 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useReminderTap } from '@/src/hooks/useReminderTap';
 import { useTheme } from '@/src/hooks/useTheme';
 import { CheckInScreen } from '@/src/screens/modals/CheckInScreen';
 import { CrisisHelpScreen } from '@/src/screens/modals/CrisisHelpScreen';
@@ -44,9 +45,20 @@ export function RootNavigator(): ReactElement {
   const { scheme } = useTheme();
   const isOnboarded = useSetting('onboarded');
   const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  const [isReady, setIsReady] = useState(false);
+
+  useReminderTap(() => {
+    if (isOnboarded) navigationRef.navigate('CheckIn');
+  }, isReady);
 
   return (
-    <NavigationContainer linking={linking} theme={createNavigationTheme(scheme)}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={createNavigationTheme(scheme)}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >

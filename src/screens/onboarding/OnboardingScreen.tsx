@@ -1,7 +1,49 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { StackScreen } from '@/src/components/ui/StackScreen';
+import { CrisisLineStep } from '@/src/components/onboarding/CrisisLineStep';
+import { EmergencyCardStep } from '@/src/components/onboarding/EmergencyCardStep';
+import { OnboardingActions } from '@/src/components/onboarding/OnboardingActions';
+import { OnboardingHeader } from '@/src/components/onboarding/OnboardingHeader';
+import { ReminderStep } from '@/src/components/onboarding/ReminderStep';
+import { WelcomeStep } from '@/src/components/onboarding/WelcomeStep';
+import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
+import { useAndroidBack } from '@/src/hooks/useAndroidBack';
+import type { ScreenProps } from '@/src/navigation/routes';
+import { updateSettings } from '@/src/stores/settingsStore';
 
-export function OnboardingScreen(): ReactElement {
-  return <StackScreen title="Onboarding" />;
+const STEPS = [WelcomeStep, CrisisLineStep, ReminderStep, EmergencyCardStep];
+
+/** Each step stores its answers as they are given, so an interrupted setup loses none. */
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
+  const [stepIndex, setStepIndex] = useState(0);
+  const Step = STEPS[stepIndex] ?? WelcomeStep;
+  const isFirstStep = stepIndex === 0;
+  const isLastStep = stepIndex === STEPS.length - 1;
+
+  function goBack(): void {
+    setStepIndex(stepIndex - 1);
+  }
+
+  function goForward(): void {
+    if (isLastStep) updateSettings({ onboarded: true });
+    else setStepIndex(stepIndex + 1);
+  }
+
+  useAndroidBack(goBack, !isFirstStep);
+
+  return (
+    <ScreenLayout
+      key={stepIndex}
+      header={<OnboardingHeader stepIndex={stepIndex} stepCount={STEPS.length} onBack={goBack} />}
+      footer={
+        <OnboardingActions
+          continueLabel={isLastStep ? 'Finish' : 'Continue'}
+          onContinue={goForward}
+          onRestore={isFirstStep ? () => navigation.navigate('OnboardingRestore') : undefined}
+        />
+      }
+    >
+      <Step />
+    </ScreenLayout>
+  );
 }

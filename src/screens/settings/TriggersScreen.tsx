@@ -1,7 +1,27 @@
 import type { ReactElement } from 'react';
 
+import { TriggerLabelForm } from '@/src/components/triggers/TriggerLabelForm';
+import { TriggerLists } from '@/src/components/triggers/TriggerLists';
+import { Card } from '@/src/components/ui/Card';
 import { StackScreen } from '@/src/components/ui/StackScreen';
+import { showToast } from '@/src/stores/toastStore';
+import { addTrigger } from '@/src/stores/triggerStore';
 
 export function TriggersScreen(): ReactElement {
-  return <StackScreen title="Triggers" />;
+  return (
+    <StackScreen title="Triggers">
+      <Card>
+        <TriggerLabelForm
+          fieldLabel="New trigger"
+          hint="A word or two, in your own terms."
+          submitLabel="Add trigger"
+          onSubmit={(label) => {
+            addTrigger(label);
+            showToast(`Added “${label}”`);
+          }}
+        />
+      </Card>
+      <TriggerLists />
+    </StackScreen>
+  );
 }

@@ -1,0 +1,52 @@
+import { useRef, type ReactElement } from 'react';
+
+import { IconTile } from '@/src/components/ui/IconTile';
+import { SwitchRow } from '@/src/components/ui/SwitchRow';
+import { useServices } from '@/src/hooks/useServices';
+import { showDialog } from '@/src/stores/dialogStore';
+import { unlockApp } from '@/src/stores/lockStore';
+import { updateSettings, useSetting } from '@/src/stores/settingsStore';
+import { showToast } from '@/src/stores/toastStore';
+
+function explainMissingPasscode(): void {
+  void showDialog({
+    title: 'Set a phone passcode first',
+    message:
+      'App lock uses the passcode, face or fingerprint that unlocks this phone. Add one in system settings, then come back.',
+    actions: [{ id: 'ok', label: 'OK' }],
+  });
+}
+
+/** Turning the lock on requires a successful prompt, which proves that the user can get back in. */
+export function AppLockRow(): ReactElement {
+  const { authentication } = useServices();
+  const isEnabled = useSetting('appLockEnabled');
+  const isPromptingRef = useRef(false);
+
+  async function changeLock(appLockEnabled: boolean): Promise<void> {
+    if (isPromptingRef.current) return;
+    isPromptingRef.current = true;
+    const result = await authentication.authenticate(
+      appLockEnabled ? 'Turn on app lock' : 'Turn off app lock',
+    );
+    isPromptingRef.current = false;
+
+    if (result === 'cancelled') return;
+    if (result === 'failed') return showToast('Your phone couldn’t confirm it’s you. Try again.');
+    if (result === 'notEnrolled' && appLockEnabled) return explainMissingPasscode();
+    unlockApp();
+    updateSettings({ appLockEnabled });
+  }
+
+  return (
+    <SwitchRow
+      title="App lock"
+      subtitle={
+        isEnabled ? 'Locks after a minute away' : 'Use your face, fingerprint or phone passcode'
+      }
+      leading={<IconTile icon="lock-closed" />}
+      isOn={isEnabled}
+      onChange={(isOn) => void changeLock(isOn)}
+    />
+  );
+}

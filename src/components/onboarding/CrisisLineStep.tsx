@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/src/components/ui/Button';
+import { IconTile } from '@/src/components/ui/IconTile';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { RowGroup } from '@/src/components/ui/RowGroup';
+import { Text } from '@/src/components/ui/Text';
+import { CRISIS_LINE } from '@/src/constants/crisisLine';
+import { UNMONITORED_NOTE } from '@/src/constants/labels';
+import { CALL_CRISIS_LINE, useCrisisAction } from '@/src/hooks/useCrisisAction';
+import { showDialog } from '@/src/stores/dialogStore';
+
+import { StepIntro } from './StepIntro';
+
+export function CrisisLineStep(): ReactElement {
+  const runCrisisAction = useCrisisAction();
+
+  // The explanation comes first, so that nobody rings a crisis line by accident during setup.
+  async function testCallButton(): Promise<void> {
+    const actionId = await showDialog({
+      title: 'What Call does',
+      message: `It opens your phone’s dialer with ${CRISIS_LINE.callNumber} filled in. Nothing rings until you confirm the call there, so cancel at that point if you’re only testing.`,
+      actions: [
+        { id: 'open', label: 'Open my dialer', variant: 'secondary' },
+        { id: 'close', label: 'Not now', variant: 'plain' },
+      ],
+    });
+    if (actionId === 'open') runCrisisAction(CALL_CRISIS_LINE);
+  }
+
+  return (
+    <>
+      <StepIntro
+        icon="heart"
+        title="Help is one tap away"
+        message={`The bar above is on every screen. It reaches the ${CRISIS_LINE.name} at any hour, with no VA enrollment needed.`}
+      />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="call" tone="danger" />}
+          title="Call, text or chat"
+          subtitle={`Call ${CRISIS_LINE.callInstruction}. Text ${CRISIS_LINE.textNumber}.`}
+        />
+        <ListRow
+          leading={<IconTile icon="footsteps" />}
+          title="Breathe or ground"
+          subtitle="Short guides that work offline"
+        />
+      </RowGroup>
+      <Button
+        label="Test the call button"
+        variant="secondary"
+        icon="call"
+        onPress={() => void testCallButton()}
+      />
+      <Text variant="caption" color="foregroundMuted" className="text-center">
+        {UNMONITORED_NOTE} In immediate danger, call 911.
+      </Text>
+    </>
+  );
+}

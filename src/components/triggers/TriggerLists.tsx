@@ -1,0 +1,78 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/src/components/ui/Button';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { Notice } from '@/src/components/ui/Notice';
+import { RowGroup } from '@/src/components/ui/RowGroup';
+import { Section } from '@/src/components/ui/Section';
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/hooks/useDoubleTapGuard';
+import { showToast } from '@/src/stores/toastStore';
+import { updateTrigger, useTriggers } from '@/src/stores/triggerStore';
+import type { TriggerOption } from '@/src/types/trigger';
+
+import { ActiveTriggerRow } from './ActiveTriggerRow';
+
+export function TriggerLists(): ReactElement {
+  const triggers = useTriggers();
+  const activeTriggers = triggers.filter(({ archived }) => !archived);
+  const archivedTriggers = triggers.filter(({ archived }) => archived);
+
+  // Rows move after every action, so the second tap of a double tap would hit another trigger.
+  const [isGuarding, setIsGuarding] = useState(false);
+  useEffect(() => {
+    if (!isGuarding) return;
+    const timer = setTimeout(() => setIsGuarding(false), DOUBLE_TAP_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, [isGuarding]);
+
+  function setArchived(trigger: TriggerOption, archived: boolean): void {
+    setIsGuarding(true);
+    updateTrigger(trigger, { archived });
+    showToast(`${archived ? 'Archived' : 'Restored'} “${trigger.label}”`);
+  }
+
+  return (
+    <View className={`gap-3 ${isGuarding ? 'pointer-events-none' : 'pointer-events-auto'}`}>
+      <Section title="In your check-in" description="Archive any that you’d rather not see.">
+        {activeTriggers.length === 0 ? (
+          <Notice message="Your list is empty. Add a trigger above, or restore one below." />
+        ) : (
+          <RowGroup>
+            {activeTriggers.map((trigger) => (
+              <ActiveTriggerRow
+                key={trigger.id}
+                trigger={trigger}
+                onArchive={() => setArchived(trigger, true)}
+                onResize={() => setIsGuarding(true)}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </Section>
+      {archivedTriggers.length > 0 && (
+        <Section title="Archived" description="Hidden from new check-ins. Past ones keep them.">
+          <RowGroup>
+            {archivedTriggers.map((trigger) => (
+              <ListRow
+                key={trigger.id}
+                title={trigger.label}
+                titleColor="foregroundSecondary"
+                trailing={null}
+                accessory={
+                  <Button
+                    label="Restore"
+                    accessibilityLabel={`Restore ${trigger.label}`}
+                    variant="secondary"
+                    size="pill"
+                    onPress={() => setArchived(trigger, false)}
+                  />
+                }
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </View>
+  );
+}
