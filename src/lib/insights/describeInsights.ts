@@ -1,6 +1,6 @@
 import { CLUSTER_LABELS } from '@/src/constants/labels';
 import { getConditionName } from '@/src/lib/content/contentLabels';
-import { formatShortDate } from '@/src/lib/dates/formatDates';
+import { formatFullDate, formatShortDate } from '@/src/lib/dates/formatDates';
 import { formatCount, formatDecimal, formatInteger } from '@/src/lib/text/formatNumbers';
 import { MAX_SEVERITY } from '@/src/types/checkIn';
 
@@ -9,13 +9,14 @@ import { rankClusters, type ClusterMeans } from './computeClusterMeans';
 import type { NextDayGroups } from './computeNextDay';
 import type { SleepInsights } from './computeSleep';
 import type { TrendPoint } from './computeTrend';
-import type { WeeklyUse } from './computeWeeklyUse';
+import type { UsePeriod, WeeklyUse } from './computeWeeklyUse';
 import type { ConditionCount } from './countConditions';
 import {
   getComparisonEvidence,
   getCorrelationEvidence,
   MIN_CORRELATION_DAY_COUNT,
   MIN_GROUP_DAY_COUNT,
+  MIN_USE_WEEK_COUNT,
   type EvidenceLevel,
 } from './evidence';
 
@@ -104,11 +105,23 @@ export function describeConditions(counts: ConditionCount[], sessionCount: numbe
 }
 
 export function describeWeeklyUse({ periods, weekCount }: WeeklyUse): string {
-  if (weekCount < 2) return 'Not enough data. This needs two full weeks.';
+  if (weekCount < MIN_USE_WEEK_COUNT) return 'Not enough data. This needs two full weeks.';
   const sessionCount = periods.reduce((sum, period) => sum + period.sessionCount, 0);
   const span = formatCount(weekCount, 'full week');
   if (sessionCount === 0) return `No sessions in ${span}.`;
   return `Sessions averaged ${formatDecimal(sessionCount / weekCount, 1)} a week over ${span}.`;
+}
+
+/** Gives the values of the first and the last of `periods`, for a reader who cannot see the chart. */
+export function describeUsePeriods(periods: UsePeriod[]): string {
+  return periods
+    .filter((_, index) => index === 0 || index === periods.length - 1)
+    .map(({ startDate, sessionsPerWeek, meanSeverity }) => {
+      const severity =
+        meanSeverity === null ? 'no check-ins' : `severity ${formatMean(meanSeverity)}`;
+      return `From ${formatFullDate(startDate)}: ${formatDecimal(sessionsPerWeek, 1)} a week, ${severity}.`;
+    })
+    .join(' ');
 }
 
 /** `comparisons` is the result of `compareTriggers`. */

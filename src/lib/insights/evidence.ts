@@ -3,6 +3,7 @@ import type { DayGroup } from './dayGroups';
 export const MIN_PATTERN_CHECK_IN_COUNT = 3;
 export const MIN_CORRELATION_DAY_COUNT = 7;
 export const MIN_GROUP_DAY_COUNT = 5;
+export const MIN_USE_WEEK_COUNT = 2;
 
 /** With 7 points, chance alone gives |r| ≥ 0.5 a quarter of the time. */
 const MIN_SUFFICIENT_DAY_COUNT = 14;

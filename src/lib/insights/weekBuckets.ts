@@ -4,3 +4,8 @@ export const DAYS_PER_WEEK = 7;
 export function getBucketWeekCount(dayCount: number, maxBucketCount: number): number {
   return Math.ceil(dayCount / DAYS_PER_WEEK / maxBucketCount);
 }
+
+/** `Weekly average` or `6-week average` */
+export function formatBucketMean(weekCount: number): string {
+  return weekCount === 1 ? 'Weekly average' : `${weekCount}-week average`;
+}

@@ -91,16 +91,24 @@ function countEffects(
 ): Pick<WhatHelpsRow, 'effects' | 'prioritySideEffects' | 'otherSideEffects'> {
   // A session for several conditions also lists the effects of the others.
   const conditionEffectIds = CONDITIONS.find(({ id }) => id === conditionId)?.effectIds ?? [];
-  const sideEffects = countIds(sessions, ({ sideEffectIds }) => sideEffectIds);
+  const sideEffects = countSideEffects(sessions);
   return {
     effects: countIds(sessions, ({ effectIds }) => effectIds)
       .filter(({ id }) => conditionEffectIds.includes(id))
       .slice(0, MAX_LISTED_EFFECT_COUNT),
-    prioritySideEffects: sideEffects.filter(({ id }) => PRIORITY_SIDE_EFFECT_IDS.includes(id)),
+    prioritySideEffects: sideEffects.filter(isPrioritySideEffect),
     otherSideEffects: sideEffects
-      .filter(({ id }) => !PRIORITY_SIDE_EFFECT_IDS.includes(id))
+      .filter((sideEffect) => !isPrioritySideEffect(sideEffect))
       .slice(0, MAX_LISTED_EFFECT_COUNT),
   };
+}
+
+export function countSideEffects(sessions: Session[]): IdCount[] {
+  return countIds(sessions, ({ sideEffectIds }) => sideEffectIds);
+}
+
+export function isPrioritySideEffect({ id }: IdCount): boolean {
+  return PRIORITY_SIDE_EFFECT_IDS.includes(id);
 }
 
 /** Returns `helpedCount / ratedCount`, or 0 for a row without ratings. */

@@ -41,3 +41,14 @@ export function describeRowSource(row: WhatHelpsRow, unitsPct: boolean): string 
   if (!potency) return joinDetails([formatCount(row.sessionCount, 'session'), batches]);
   return batches ? `Latest of ${batches}: ${potency}` : potency;
 }
+
+/** Returns one line each for the effects, the other side effects and the unrated sessions, if any. */
+export function listRowDetails(row: WhatHelpsRow): string[] {
+  const unratedCount = row.sessionCount - row.ratedCount;
+  const sideEffects = formatEffectCounts(row.otherSideEffects).toLowerCase();
+  return [
+    formatEffectCounts(row.effects),
+    sideEffects && `Side effects: ${sideEffects}`,
+    unratedCount > 0 ? `${formatCount(unratedCount, 'session')} not rated` : '',
+  ].filter((detail) => detail !== '');
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import type { RangeRecords } from '@/src/hooks/useRangeRecords';
+import { createTrailingRange } from '@/src/lib/dates/dayIndex';
+import { createDateAxis } from '@/src/lib/insights/chartAxes';
+import { computeWeeklyUse } from '@/src/lib/insights/computeWeeklyUse';
+import { describeUsePeriods, describeWeeklyUse } from '@/src/lib/insights/describeInsights';
+import { MIN_USE_WEEK_COUNT } from '@/src/lib/insights/evidence';
+import { DAYS_PER_WEEK, formatBucketMean } from '@/src/lib/insights/weekBuckets';
+import { useToday } from '@/src/stores/clockStore';
+
+import { ChartCard } from './ChartCard';
+import { WeeklyUseChart } from './WeeklyUseChart';
+
+export function WeeklyUseCard({ records }: { records: RangeRecords }): ReactElement {
+  const today = useToday();
+  const { checkIns, sessions, range } = records;
+  const weeklyUse = computeWeeklyUse(checkIns, sessions, range);
+  const { periods, weekCount, periodWeekCount } = weeklyUse;
+  const hasChart = weekCount >= MIN_USE_WEEK_COUNT;
+  const coveredRange = createTrailingRange(range.endDate, weekCount * DAYS_PER_WEEK);
+
+  return (
+    <ChartCard
+      title="Use over time"
+      summary={describeWeeklyUse(weeklyUse)}
+      legend={[
+        hasChart && {
+          marker: 'cautionLine',
+          label: `${formatBucketMean(periodWeekCount)} severity`,
+        },
+        hasChart && { marker: 'bar', label: 'Sessions a week' },
+      ]}
+    >
+      {hasChart && (
+        <WeeklyUseChart
+          label={`Chart of sessions and severity over time. ${describeUsePeriods(periods)}`}
+          periods={periods}
+          dateAxis={createDateAxis(coveredRange, today)}
+        />
+      )}
+    </ChartCard>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BarLabel } from '@/src/components/insights/BarLabel';
+import { MethodTile } from '@/src/components/sessions/MethodTile';
+import { Badge } from '@/src/components/ui/Badge';
+import { Card, CARD_CLASS } from '@/src/components/ui/Card';
+import { Icon } from '@/src/components/ui/Icon';
+import { ProgressBar } from '@/src/components/ui/ProgressBar';
+import { Text } from '@/src/components/ui/Text';
+import { Touchable } from '@/src/components/ui/Touchable';
+import { getHelpedShare, type WhatHelpsRow } from '@/src/lib/whatHelps/computeWhatHelps';
+import {
+  describeHelped,
+  describeRowSource,
+  describeSideEffect,
+  formatHelpedRatio,
+  listRowDetails,
+  TOO_FEW_RATINGS_LABEL,
+} from '@/src/lib/whatHelps/describeWhatHelps';
+import { useSetting } from '@/src/stores/settingsStore';
+
+import { SideEffectBadges } from './SideEffectBadges';
+
+type Props = { row: WhatHelpsRow; onPress?: () => void };
+
+export function WhatHelpsCard({ row, onPress }: Props): ReactElement {
+  const source = describeRowSource(row, useSetting('unitsPct'));
+  const details = listRowDetails(row);
+
+  const content = (
+    <>
+      <View className="flex-row items-center gap-3">
+        <MethodTile method={row.method} />
+        <View className="flex-1">
+          <Text variant="bodyStrong">{row.name}</Text>
+          <Text variant="caption" color="foregroundMuted">
+            {source}
+          </Text>
+        </View>
+        {onPress && <Icon name="chevron-forward" color="foregroundMuted" />}
+      </View>
+      <View className="gap-1.5">
+        {row.ratedCount > 0 && (
+          <View className="gap-1">
+            <BarLabel label="Helped a lot or fully" valueLabel={formatHelpedRatio(row)} />
+            <ProgressBar label={describeHelped(row)} progress={getHelpedShare(row)} />
+          </View>
+        )}
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color="foregroundMuted">
+            {detail}
+          </Text>
+        ))}
+      </View>
+      <SideEffectBadges sideEffects={row.prioritySideEffects} />
+      {!row.isComparable && <Badge label={TOO_FEW_RATINGS_LABEL} tone="info" />}
+    </>
+  );
+
+  if (!onPress) return <Card>{content}</Card>;
+
+  const label = [
+    row.name,
+    source,
+    describeHelped(row),
+    ...row.prioritySideEffects.map(describeSideEffect),
+    ...(row.isComparable ? [] : [TOO_FEW_RATINGS_LABEL]),
+    ...details,
+  ].join('. ');
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={label}
+      accessibilityHint="Opens these sessions"
+      onPress={() => onPress()}
+      className={`${CARD_CLASS} gap-3 p-4`}
+    >
+      {content}
+    </Touchable>
+  );
+}

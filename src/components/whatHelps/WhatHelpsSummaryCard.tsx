@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ChartCard } from '@/src/components/insights/ChartCard';
+import { Button } from '@/src/components/ui/Button';
+import type { RangeRecords } from '@/src/hooks/useRangeRecords';
+import type { ConditionCount } from '@/src/lib/insights/countConditions';
+import type { RangePreset } from '@/src/lib/insights/rangePresets';
+import { selectSessions } from '@/src/lib/insights/selectRecords';
+import { computeWhatHelps } from '@/src/lib/whatHelps/computeWhatHelps';
+
+import { WhatHelpsSummaryRow } from './WhatHelpsSummaryRow';
+
+const MAX_CONDITION_COUNT = 3;
+
+type Props = { records: RangeRecords; conditionCounts: ConditionCount[]; rangePreset: RangePreset };
+
+/** Shows the first product row of each of the most frequent conditions. */
+export function WhatHelpsSummaryCard({
+  records,
+  conditionCounts,
+  rangePreset,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const { products, range } = records;
+  const sessions = selectSessions(records.sessions, range);
+  const summaries = conditionCounts.slice(0, MAX_CONDITION_COUNT).flatMap(({ conditionId }) => {
+    const [row] = computeWhatHelps(sessions, products, { conditionId, range, grouping: 'product' });
+    return row ? { conditionId, row } : [];
+  });
+
+  function openWhatHelps(conditionId?: string): void {
+    navigation.navigate('WhatHelps', { conditionId, rangePreset });
+  }
+
+  return (
+    <ChartCard
+      title="What helps"
+      summary={
+        summaries.length > 0
+          ? 'Your ratings, for your most logged conditions.'
+          : 'No sessions in this range.'
+      }
+      footer={
+        <Button
+          label="Compare products and methods"
+          variant="secondary"
+          size="compact"
+          onPress={() => openWhatHelps(summaries[0]?.conditionId)}
+        />
+      }
+    >
+      {summaries.map(({ conditionId, row }) => (
+        <WhatHelpsSummaryRow
+          key={conditionId}
+          conditionId={conditionId}
+          row={row}
+          onPress={() => openWhatHelps(conditionId)}
+        />
+      ))}
+    </ChartCard>
+  );
+}
