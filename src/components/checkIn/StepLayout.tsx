@@ -6,6 +6,7 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
 import { StepProgress } from '@/src/components/ui/StepProgress';
+import { Text } from '@/src/components/ui/Text';
 import type { CheckInSteps } from '@/src/hooks/useCheckInSteps';
 import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
 import { CHECK_IN_STEP_IDS } from '@/src/types/checkIn';
@@ -21,11 +22,14 @@ type Props = {
 /** Key it by step: each mount starts scrolled to the top and ignores a double tap's second tap. */
 export function StepLayout({ title, steps, onClose, footer, children }: Props): ReactElement {
   const isGuarding = useDoubleTapGuard();
-  const guardClass =
-    isGuarding || steps.isAdvancing ? 'pointer-events-none' : 'pointer-events-auto';
+  const guardProps = {
+    // A flattened view would move its native children when the guard ends.
+    collapsable: false,
+    className: isGuarding || steps.isAdvancing ? 'pointer-events-none' : 'pointer-events-auto',
+  };
 
   const backButton = steps.hasPreviousStep && (
-    <View className={guardClass}>
+    <View {...guardProps}>
       <IconButton icon="chevron-back" label="Back" onPress={steps.showPreviousStep} />
     </View>
   );
@@ -44,9 +48,12 @@ export function StepLayout({ title, steps, onClose, footer, children }: Props): 
           </ContentColumn>
         </>
       }
-      footer={<View className={guardClass}>{footer}</View>}
+      footer={<View {...guardProps}>{footer}</View>}
     >
-      <View className={`gap-4 ${guardClass}`}>{children}</View>
+      <View {...guardProps}>{children}</View>
+      <Text variant="caption" color="foregroundMuted" className="mt-auto text-center">
+        Saved as you go
+      </Text>
     </ScreenLayout>
   );
 }

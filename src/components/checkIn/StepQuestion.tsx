@@ -15,7 +15,7 @@ export function StepQuestion({ stepIndex, isToday }: Props): ReactElement {
   useAnnouncement(`${stepNumber}. ${question}`);
 
   return (
-    <View className="gap-1.5 pt-1">
+    <View className="gap-1.5 pb-4 pt-1">
       <Text variant="overline" color="primary">
         {joinDetails([stepNumber, label])}
       </Text>

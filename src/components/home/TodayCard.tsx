@@ -23,7 +23,9 @@ export function TodayCard(): ReactElement {
 
   return (
     <View className={`gap-4 overflow-hidden rounded-card p-4.5 ${containerClass}`}>
-      <Waves color={color} opacity={0.12} />
+      <View className="absolute bottom-0 left-0 right-0 h-21">
+        <Waves color={color} opacity={0.12} height="100%" />
+      </View>
       <View className="gap-0.5">
         <View className="flex-row items-center gap-2">
           {isComplete && <Icon name="checkmark-circle" size={26} color={color} />}

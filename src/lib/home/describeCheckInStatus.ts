@@ -1,7 +1,6 @@
 import { formatStepNumber, getInitialStepIndex } from '@/src/lib/checkIns/checkInSteps';
 import { formatMoodAndSleep, formatSeverity } from '@/src/lib/checkIns/formatAnswers';
 import { sumClusterRatings } from '@/src/lib/checkIns/severity';
-import { joinDetails } from '@/src/lib/text/joinDetails';
 import type { CheckIn } from '@/src/types/checkIn';
 
 type StatusText = { title: string; message: string; actionLabel: string };
@@ -24,7 +23,7 @@ export function describeCheckInStatus(checkIn: CheckIn | undefined): StatusText 
   }
   return {
     title: 'Check-in done',
-    message: joinDetails([formatSeverity(sumClusterRatings(checkIn)), formatMoodAndSleep(checkIn)]),
+    message: `${formatSeverity(sumClusterRatings(checkIn))}\n${formatMoodAndSleep(checkIn)}`.trim(),
     actionLabel: 'Edit check-in',
   };
 }

@@ -1,0 +1,26 @@
+import { expect, test } from '@playwright/test';
+
+import { openApp } from './support/openApp';
+
+test('a check-in answered with double taps appears on Home and in History', async ({ page }) => {
+  const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const getRadio = (name: string | RegExp) => page.getByRole('radio', { name, exact: true });
+  await openApp(page, '/?scenario=empty');
+
+  await getButton('Start check-in').click();
+  for (const name of [/^Moderately,/, /^A little,/, /^Quite a bit,/, /^Not at all,/, 'Low']) {
+    await getRadio(name).dblclick({ delay: 60 });
+  }
+  await getRadio('5 hours').click();
+  await getButton('Half an hour more').click();
+  await getRadio('Poor').click();
+  await getButton('Next').click();
+  await page.getByRole('checkbox', { name: 'Crowds' }).click();
+  await getButton('Next').click();
+  await getButton('Finish').click();
+
+  await expect(page.getByText('Check-in done')).toBeVisible();
+  await getButton(/^History/).click();
+  await expect(getRadio(/today, severity 6 of 16/)).toBeChecked();
+  await expect(getButton(/Mood low · Slept 5\.5 hours\s+Crowds/)).toBeVisible();
+});

@@ -1,0 +1,10 @@
+import { getGreeting } from '@/src/lib/home/getGreeting';
+
+test.each([
+  [3, 'Hello'],
+  [5, 'Good morning'],
+  [12, 'Good afternoon'],
+  [17, 'Good evening'],
+])('hour %i is greeted with "%s"', (hour, greeting) => {
+  expect(getGreeting(hour)).toBe(greeting);
+});
