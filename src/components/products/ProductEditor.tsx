@@ -32,10 +32,6 @@ export function ProductEditor({ product }: { product: Product }): ReactElement {
   const result = validateProductForm(form);
   const hasChanges = PRODUCT_FIELDS.some((field) => form[field] !== savedForm[field]);
 
-  usePreventRemove(hasChanges, ({ data }) => {
-    void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
-
   async function confirmLeaving(): Promise<boolean> {
     if (isSavedRef.current) return true;
     return confirmDestructiveAction({
@@ -45,6 +41,10 @@ export function ProductEditor({ product }: { product: Product }): ReactElement {
       cancelLabel: 'Keep editing',
     });
   }
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
 
   function submitForm(): void {
     if (isSavedRef.current) return;

@@ -21,21 +21,27 @@ const PAGE_SIZE = 12;
 type Props = {
   products: Product[];
   selectedId?: string | null;
+  initialCount?: number;
   onPress: (product: Product) => void;
 };
 
 /** Lists `products`, last used first. A long list is searchable and grows a page at a time. */
-export function ProductList({ products, selectedId, onPress }: Props): ReactElement {
+export function ProductList({
+  products,
+  selectedId,
+  initialCount = PAGE_SIZE,
+  onPress,
+}: Props): ReactElement {
   const unitsPct = useSetting('unitsPct');
   const usages = listProductUsage(products, useSessions());
   const [query, setQuery] = useState('');
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(initialCount);
   const searchText = query.trim().toLowerCase();
   const matches = usages.filter(({ product }) => product.strain.toLowerCase().includes(searchText));
 
   return (
     <View className="gap-3">
-      {(products.length > PAGE_SIZE || query !== '') && (
+      {(products.length > initialCount || query !== '') && (
         <TextField
           label="Search by name"
           autoCorrect={false}

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { StackScreen } from '@/src/components/ui/StackScreen';
 import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
+import { hideToast } from '@/src/stores/toastStore';
 import { NEW_SESSION_DRAFT_ID, type SessionDraft } from '@/src/types/sessionDraft';
 
 import { DraftRow } from './DraftRow';
@@ -14,6 +15,9 @@ type Props = { title: string; draft: SessionDraft; onResume: () => void; onDisca
 export function DraftPrompt({ title, draft, onResume, onDiscard }: Props): ReactElement {
   const isGuarding = useDoubleTapGuard();
   const isNewSession = draft.id === NEW_SESSION_DRAFT_ID;
+
+  // The toast from closing the editor would cover the Resume button.
+  useEffect(() => hideToast(), []);
 
   return (
     <StackScreen

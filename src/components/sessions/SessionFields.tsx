@@ -50,13 +50,13 @@ export function SessionFields({
   const helpedField = (
     <View ref={registerField('helped')}>
       <Section title="Did it help?">
-        <FieldError message={errors.helped} />
         <SegmentedControl<SessionForm['helped']>
           label="Did it help?"
           options={HELPED_ANSWERS}
           value={form.helped}
           onChange={(helped) => onChange({ helped })}
         />
+        <FieldError message={errors.helped} />
       </Section>
     </View>
   );

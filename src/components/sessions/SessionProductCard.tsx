@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 
 import { ProductFields } from '@/src/components/products/ProductFields';
 import { showProductPicker } from '@/src/components/products/showProductPicker';

@@ -69,7 +69,7 @@ function createQuantitySchema(
   maximum: number,
   maximumText: string,
 ): z.ZodMiniType<number | null> {
-  const error = `Enter a number, 0–${maximumText}`;
+  const error = `Enter 0–${maximumText}`;
   return z.pipe(
     z.transform((text: string) => parseQuantity(text, unit)),
     z.nullable(z.number(error).check(z.lte(maximum, { error, abort: true }))),
