@@ -1,7 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { RecoveryBackup } from '@/src/components/recovery/RecoveryBackup';
+import { RecoveryDeleteAll } from '@/src/components/recovery/RecoveryDeleteAll';
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
+import { IconTile } from '@/src/components/ui/IconTile';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { RowGroup } from '@/src/components/ui/RowGroup';
 import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
 
 const CONTENT_BY_CAUSE = {
@@ -21,13 +26,38 @@ const CONTENT_BY_CAUSE = {
   },
 };
 
-type Props = { cause: keyof typeof CONTENT_BY_CAUSE; onRetry?: () => void };
+type Props = {
+  cause: keyof typeof CONTENT_BY_CAUSE;
+  /** Mounts the navigator again. After a delete-all, it opens at onboarding. */
+  onRetry?: () => void;
+};
 
 /** Replaces the navigator, so it cannot use navigation. */
 export function RecoveryScreen({ cause, onRetry }: Props): ReactElement {
+  const [view, setView] = useState<'overview' | 'backup' | 'deleteAll'>('overview');
+  const viewProps = { isPartial: cause !== 'renderError', onBack: () => setView('overview') };
+
+  if (view === 'backup') return <RecoveryBackup {...viewProps} />;
+  if (view === 'deleteAll') return <RecoveryDeleteAll {...viewProps} onJournalErased={onRetry} />;
+
   return (
     <ScreenLayout footer={onRetry && <Button label="Try again" onPress={onRetry} />}>
       <EmptyState icon="construct" tone="caution" {...CONTENT_BY_CAUSE[cause]} />
+      <RowGroup>
+        <ListRow
+          title="Make a backup"
+          subtitle="Save whatever could be read"
+          leading={<IconTile icon="archive" />}
+          onPress={() => setView('backup')}
+        />
+        <ListRow
+          title="Delete all data"
+          titleColor="danger"
+          subtitle="Erase everything and start again"
+          leading={<IconTile icon="trash" tone="danger" />}
+          onPress={() => setView('deleteAll')}
+        />
+      </RowGroup>
     </ScreenLayout>
   );
 }

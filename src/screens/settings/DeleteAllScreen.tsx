@@ -1,7 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { DeleteAllButton } from '@/src/components/backup/DeleteAllButton';
+import { DeleteAllFields } from '@/src/components/backup/DeleteAllFields';
+import { IconTile } from '@/src/components/ui/IconTile';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { RowGroup } from '@/src/components/ui/RowGroup';
 import { StackScreen } from '@/src/components/ui/StackScreen';
+import { useDeleteAllForm } from '@/src/hooks/useDeleteAllForm';
 
 export function DeleteAllScreen(): ReactElement {
-  return <StackScreen title="DeleteAll" />;
+  const navigation = useNavigation();
+  const form = useDeleteAllForm();
+
+  return (
+    <StackScreen title="Delete all data" footer={<DeleteAllButton form={form} />}>
+      <DeleteAllFields form={form}>
+        <RowGroup>
+          <ListRow
+            title="Make a backup first"
+            subtitle="It’s the only way to get your journal back."
+            leading={<IconTile icon="archive" />}
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </RowGroup>
+      </DeleteAllFields>
+    </StackScreen>
+  );
 }

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Card } from '@/src/components/ui/Card';
+import { IconTile } from '@/src/components/ui/IconTile';
+import { Text } from '@/src/components/ui/Text';
+import { TextField } from '@/src/components/ui/TextField';
+import { CONFIRMATION_WORD, type DeleteAllForm } from '@/src/hooks/useDeleteAllForm';
+
+type Props = {
+  form: DeleteAllForm;
+  /** Shown between the warning and the field. */
+  children?: ReactNode;
+};
+
+export function DeleteAllFields({ form, children }: Props): ReactElement {
+  return (
+    <>
+      <Card>
+        <IconTile icon="trash" tone="danger" />
+        <Text role="heading" variant="section">
+          This can’t be undone
+        </Text>
+        <Text color="foregroundSecondary">
+          It erases every check-in, session, product and break on this phone, along with your coping
+          history, emergency card, report notes, settings and reminders.
+        </Text>
+        <Text variant="caption" color="foregroundMuted">
+          Backups, spreadsheets and reports that you saved or sent stay where they are.
+        </Text>
+      </Card>
+      {children}
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={form.confirmation}
+        readOnly={form.isBusy}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={form.setConfirmation}
+      />
+    </>
+  );
+}
