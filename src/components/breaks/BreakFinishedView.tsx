@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
-import { EmptyState } from '@/src/components/ui/EmptyState';
+import { Illustration } from '@/src/components/ui/Illustration';
 import { SubScreen } from '@/src/components/ui/SubScreen';
+import { Text } from '@/src/components/ui/Text';
 import { formatCheckedDays } from '@/src/lib/breaks/breakProgress';
 import { saveDayCheck } from '@/src/stores/breakStore';
 import type { ToleranceBreak } from '@/src/types/toleranceBreak';
 
 import { BreakComparisonSection } from './BreakComparisonSection';
 import { LowerToleranceNotice } from './LowerToleranceNotice';
+
+/** Low enough that the tolerance notice is visible without scrolling on a small phone. */
+const ILLUSTRATION_HEIGHT = 112;
 
 type Props = {
   finishedBreak: ToleranceBreak;
@@ -38,10 +43,15 @@ export function BreakFinishedView({
       onExit={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >
-      <EmptyState
-        title={isCompleted ? 'You reached your goal' : 'Another break can start any time'}
-        message={`${formatCheckedDays(finishedBreak)}. It’s saved in Past breaks.`}
-      />
+      <Illustration height={ILLUSTRATION_HEIGHT} />
+      <View className="gap-0.5">
+        <Text role="heading" variant="section" className="text-center">
+          {isCompleted ? 'You reached your goal' : 'Saved in Past breaks'}
+        </Text>
+        <Text color="foregroundSecondary" className="text-center">
+          {formatCheckedDays(finishedBreak)}
+        </Text>
+      </View>
       {hasCheckedDays && <LowerToleranceNotice />}
       {lastCheckedDate !== undefined && (
         <Button

@@ -14,15 +14,15 @@ export function ImmediateDangerBanner(): ReactElement {
   const runCrisisAction = useCrisisAction();
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2 rounded-card bg-danger-container py-2.5 pl-4 pr-2.5">
-      <Text variant="bodyStrong" color="danger" className="max-w-full">
+    <View className="flex-row flex-wrap items-center gap-2 rounded-card bg-danger-container p-3">
+      <Text variant="bodyStrong" color="danger" className="max-w-full grow pl-1">
         In immediate danger?
       </Text>
       <Touchable
         role="button"
         aria-label={spellOutDigits(CALL_LABEL)}
         onPress={() => runCrisisAction({ channel: 'call', phoneNumber: EMERGENCY_NUMBER })}
-        className="min-h-12 flex-row items-center gap-2 rounded-tile bg-danger px-4"
+        className="min-h-12 grow flex-row items-center justify-center gap-2 rounded-tile bg-danger px-4"
       >
         <Icon name="call" size={18} color="dangerContainer" />
         <Text variant="bodyStrong" color="dangerContainer">
