@@ -17,7 +17,7 @@ const logicProject = {
   displayName: 'logic',
   testMatch: LOGIC_TEST_DIRECTORIES.map((name) => `<rootDir>/test/${name}/**/*.test.ts`),
   moduleNameMapper: MODULE_NAME_MAPPER,
-  transform: { '\\.[jt]sx?$': createBabelTransform('ios') },
+  transform: { '\\.(m?js|ts)$': createBabelTransform('ios') },
   transformIgnorePatterns: TRANSFORM_IGNORE_PATTERNS,
 };
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFakeStorage } from '@/dev/fakes/fakeStorage';
 import { checkInStore } from '@/src/stores/checkInStore';

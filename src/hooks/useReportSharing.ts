@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { createReport, type ReportRejection } from '@/src/lib/reports/createReport';
+import { useToday } from '@/src/stores/clockStore';
+import { getJournal } from '@/src/stores/persistence/storeRegistry';
+import { useReportFields } from '@/src/stores/reportStore';
+import type { ReportFields } from '@/src/types/report';
+
+import { useExclusiveTask } from './useExclusiveTask';
+import { useServices } from './useServices';
+
+type ReportErrors = Partial<Record<ReportRejection['field'] | 'print', string>>;
+
+const PRINT_ERROR_MESSAGE =
+  'The PDF couldn’t be made. Your notes are still here. Try again, or choose fewer dates.';
+
+type ReportSharing = {
+  isBusy: boolean;
+  /** The errors of the last attempt, until the report's fields change. */
+  errors: ReportErrors;
+  shareReport: () => void;
+};
+
+export function useReportSharing(
+  onRejected: (field: ReportRejection['field']) => void,
+): ReportSharing {
+  const { pdfPrinter } = useServices();
+  const fields = useReportFields();
+  const today = useToday();
+  const [failure, setFailure] = useState<{ fields: ReportFields; errors: ReportErrors }>();
+
+  async function printReport(): Promise<void> {
+    const result = createReport(getJournal(), today);
+    if (result.status === 'rejected') {
+      setFailure({ fields, errors: { [result.field]: result.message } });
+      onRejected(result.field);
+      return;
+    }
+    setFailure(undefined);
+    await pdfPrinter.sharePdf({ fileName: result.fileName, html: result.html });
+  }
+
+  const { isRunning, startTask } = useExclusiveTask(printReport, () =>
+    setFailure({ fields, errors: { print: PRINT_ERROR_MESSAGE } }),
+  );
+  const errors = failure?.fields === fields ? failure.errors : {};
+  return { isBusy: isRunning, errors, shareReport: startTask };
+}

@@ -1,0 +1,72 @@
+import { line } from 'd3-shape';
+
+import { countRangeDays, fromDayIndex, toDayIndex } from '@/src/lib/dates/dayIndex';
+import { formatFullDate, formatShortDate } from '@/src/lib/dates/formatDates';
+import type { TrendPoint } from '@/src/lib/insights/computeTrend';
+import { downsampleTrend, type PlottedTrendPoint } from '@/src/lib/insights/downsampleTrend';
+import { renderMarkup, type Markup } from '@/src/lib/pdf/markup';
+import { MAX_SEVERITY } from '@/src/types/checkIn';
+import type { DateRange } from '@/src/types/common';
+
+import { createSeverityFrame, renderSeverityFrame } from './severityFrame';
+
+const WIDTH = 526;
+const HEIGHT = 165;
+const MAX_TICK_COUNT = 7;
+const MAX_DAY_COUNT_WITHOUT_YEAR = 300;
+
+/** Returns evenly spaced ticks, counted back from the end of `range`. */
+function createDateTicks(range: DateRange): { value: number; label: string }[] {
+  const dayCount = countRangeDays(range);
+  const interval = Math.ceil(dayCount / MAX_TICK_COUNT);
+  const formatDate = dayCount > MAX_DAY_COUNT_WITHOUT_YEAR ? formatFullDate : formatShortDate;
+  return Array.from({ length: Math.ceil(dayCount / interval) }, (_, index) => {
+    const value = toDayIndex(range.endDate) - index * interval;
+    return { value, label: formatDate(fromDayIndex(value)) };
+  });
+}
+
+export function renderTrendChart(
+  trend: TrendPoint[],
+  range: DateRange,
+  breakRanges: DateRange[],
+): Markup {
+  const getDomain = ({ startDate, endDate }: DateRange): [number, number] => [
+    toDayIndex(startDate) - 0.5,
+    toDayIndex(endDate) + 0.5,
+  ];
+  const frame = createSeverityFrame(WIDTH, HEIGHT, getDomain(range));
+  const { xScale, yScale } = frame;
+  const { bucketDayCount, segments } = downsampleTrend(trend, range);
+  const createPath = line<PlottedTrendPoint>(
+    ({ dayIndex }) => xScale(dayIndex),
+    ({ movingAverage }) => yScale(movingAverage),
+  );
+
+  const bands = breakRanges.map(getDomain).map(([start, end]) => {
+    const top = yScale(MAX_SEVERITY);
+    return renderMarkup`<rect class="band" x="${xScale(start)}" y="${top}" width="${xScale(end) - xScale(start)}" height="${yScale(0) - top}"/>`;
+  });
+  const points = segments
+    .flat()
+    .map(
+      ({ dayIndex, severity }) =>
+        renderMarkup`<circle class="point" cx="${xScale(dayIndex)}" cy="${yScale(severity)}" r="1.9"/>`,
+    );
+  const lines = segments.map(
+    (segment) => renderMarkup`<path class="line" d="${createPath(segment)}"/>`,
+  );
+
+  const legend = [
+    `Circles: ${bucketDayCount === 1 ? 'daily rating' : `${bucketDayCount}-day mean`}.`,
+    'Line: 7-day average.',
+    ...(bands.length > 0 ? ['Shaded: tolerance break.'] : []),
+  ];
+  return renderSeverityFrame(frame, {
+    description: 'Severity by date',
+    xTitle: legend.join(' '),
+    xTicks: createDateTicks(range),
+    background: bands,
+    marks: [points, lines],
+  });
+}

@@ -1,0 +1,38 @@
+import { groupBy } from '@/src/lib/collections/groupBy';
+import { getCopingToolName } from '@/src/lib/coping/copingTools';
+import type { Markup } from '@/src/lib/pdf/markup';
+import { renderCard, renderTable } from '@/src/lib/reports/elements';
+import type { ReportData } from '@/src/lib/reports/reportData';
+import { formatInteger } from '@/src/lib/text/formatNumbers';
+import type { CopingRun } from '@/src/types/copingRun';
+
+const COUNT_COLUMNS: { heading: string; isCounted: (run: CopingRun) => boolean }[] = [
+  { heading: 'Started', isCounted: () => true },
+  { heading: 'Finished', isCounted: ({ completed }) => completed },
+  { heading: 'Felt better', isCounted: ({ outcome }) => outcome === 'better' },
+  { heading: 'Felt the same', isCounted: ({ outcome }) => outcome === 'same' },
+  { heading: 'Felt worse', isCounted: ({ outcome }) => outcome === 'worse' },
+];
+
+/** Absent without runs: runs that were withheld for privacy must not read as "none". */
+export function renderCopingSection({ copingRuns }: ReportData): Markup | null {
+  if (copingRuns.length === 0) return null;
+
+  const rows = [...groupBy(copingRuns, ({ toolId }) => getCopingToolName(toolId))]
+    .sort(([, first], [, second]) => second.length - first.length)
+    .map(([toolName, runs]) => [
+      toolName,
+      ...COUNT_COLUMNS.map(({ isCounted }) => formatInteger(runs.filter(isCounted).length)),
+    ]);
+
+  return renderCard(
+    'Coping tools',
+    renderTable(
+      [
+        { heading: 'Tool', widthPercent: 30 },
+        ...COUNT_COLUMNS.map(({ heading }) => ({ heading, isNumeric: true })),
+      ],
+      rows,
+    ),
+  );
+}

@@ -1,0 +1,102 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createCheckIn } from '@/test/support/factories';
+import { getButton, pressDialogButton } from '@/test/support/queries';
+import { advanceTime, renderApp } from '@/test/support/renderApp';
+
+const NOTES_LABEL = 'Notes for your provider';
+
+function renderReport(options = {}) {
+  return renderApp({ path: '/report', journal: { checkIns: [createCheckIn()] }, ...options });
+}
+
+async function pickCustomDate({ user, services }, label, date) {
+  await user.press(screen.getByRole('radio', { name: 'Custom' }));
+  services.dateTimePicker.nextValue = date;
+  await user.press(getButton(label));
+}
+
+test('check 11: the notes section appears only once notes are written', async () => {
+  const { user, services } = await renderReport();
+
+  await user.press(getButton('Generate PDF'));
+  await user.type(screen.getByLabelText(NOTES_LABEL), 'New job');
+  await advanceTime(1000);
+  await user.press(getButton('Generate PDF'));
+
+  const [withoutNotes, withNotes] = services.pdfPrinter.sharedDocuments;
+  expect(withoutNotes.html).not.toContain('Notes for my provider');
+  expect(withNotes.html).toMatch(/Notes for my provider.*New job/);
+});
+
+test('a section that is switched off is left out', async () => {
+  const { user, services } = await renderReport();
+
+  await user.press(screen.getByRole('switch', { name: /^Triggers/ }));
+  await user.press(getButton('Generate PDF'));
+
+  expect(services.pdfPrinter.sharedDocuments[0].html).not.toContain('Top triggers');
+});
+
+test('notes survive a force-quit', async () => {
+  const { user, restartApp } = await renderReport();
+  await user.type(screen.getByLabelText(NOTES_LABEL), 'New job');
+
+  await restartApp('/report');
+
+  expect(screen.getByLabelText(NOTES_LABEL)).toHaveDisplayValue('New job');
+});
+
+test('notes can be cleared', async () => {
+  const { user } = await renderReport();
+  await user.type(screen.getByLabelText(NOTES_LABEL), 'New job');
+
+  await user.press(getButton('Clear notes'));
+  await pressDialogButton(user, 'Clear');
+
+  expect(screen.getByLabelText(NOTES_LABEL)).toHaveDisplayValue('');
+});
+
+test('a custom range is remembered', async () => {
+  const app = await renderReport();
+  await pickCustomDate(app, /^Start date/, new Date(2027, 0, 2));
+
+  await app.restartApp('/report');
+
+  expect(getButton('Start date, Jan 2, 2027')).toBeOnTheScreen();
+});
+
+test('a reversed range gets a message', async () => {
+  const app = await renderReport();
+
+  await pickCustomDate(app, /^End date/, new Date(2026, 0, 2));
+
+  expect(screen.getByText(/start date is after the end date/)).toBeOnTheScreen();
+});
+
+test('a range without records gets a message', async () => {
+  const { user } = await renderReport({ journal: {} });
+
+  await user.press(getButton('Generate PDF'));
+
+  expect(screen.getByText(/Nothing was logged on these dates/)).toBeOnTheScreen();
+});
+
+test('a print failure gets a message', async () => {
+  const { user } = await renderReport({ fakeOptions: { print: 'failed' } });
+
+  await user.press(getButton('Generate PDF'));
+
+  expect(screen.getByText(/The PDF couldn’t be made/)).toBeOnTheScreen();
+});
+
+test('the button is busy while printing', async () => {
+  await renderReport({
+    arrange: ({ pdfPrinter }) => (pdfPrinter.sharePdf = () => new Promise(() => {})),
+  });
+
+  fireEvent.press(getButton('Generate PDF'));
+  await advanceTime(0);
+
+  expect(getButton('Making your PDF…')).toBeBusy();
+});
