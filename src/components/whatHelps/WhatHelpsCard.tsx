@@ -40,9 +40,9 @@ export function WhatHelpsCard({ row, onPress }: Props): ReactElement {
         </View>
         {onPress && <Icon name="chevron-forward" color="foregroundMuted" />}
       </View>
-      <View className="gap-1.5">
+      <View className="gap-0.5">
         {row.ratedCount > 0 && (
-          <View className="gap-1">
+          <View className="gap-1 pb-1.5">
             <BarLabel label="Helped a lot or fully" valueLabel={formatHelpedRatio(row)} />
             <ProgressBar label={describeHelped(row)} progress={getHelpedShare(row)} />
           </View>

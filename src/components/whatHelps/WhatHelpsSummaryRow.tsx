@@ -27,22 +27,22 @@ export function WhatHelpsSummaryRow({ conditionId, row, onPress }: Props): React
       role="button"
       aria-label={[conditionName, row.name, outcome, ...sideEffectLabels].join(', ')}
       onPress={() => onPress()}
-      className="flex-row items-center gap-3 border-t border-border pt-3"
+      className="gap-2 border-t border-border pt-3"
     >
-      <MethodTile method={row.method} />
-      <View className="flex-1 gap-1.5">
-        <View>
-          <Text variant="overline" color="foregroundMuted">
-            {conditionName}
-          </Text>
+      <Text variant="overline" color="foregroundMuted">
+        {conditionName}
+      </Text>
+      <View className="flex-row items-center gap-3">
+        <MethodTile method={row.method} />
+        <View className="flex-1">
           <Text variant="bodyStrong">{row.name}</Text>
           <Text variant="caption" color="foregroundMuted">
             {outcome}
           </Text>
         </View>
-        <SideEffectBadges sideEffects={row.prioritySideEffects} />
+        <Icon name="chevron-forward" color="foregroundMuted" />
       </View>
-      <Icon name="chevron-forward" color="foregroundMuted" />
+      <SideEffectBadges sideEffects={row.prioritySideEffects} />
     </Touchable>
   );
 }

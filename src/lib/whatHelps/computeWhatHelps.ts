@@ -61,7 +61,7 @@ export function computeWhatHelps(
         name: isByMethod ? METHOD_LABELS[method] : getProductName(product),
         method,
         product,
-        batchCount: countIds(rowSessions, getProductIds).length,
+        batchCount: countBatches(rowSessions),
         ...countRatings(rowSessions),
         ...countEffects(rowSessions, query.conditionId),
       };
@@ -69,8 +69,10 @@ export function computeWhatHelps(
     .sort(compareRows);
 }
 
-function getProductIds({ productId }: Session): string[] {
-  return productId === null ? [] : [productId];
+function countBatches(sessions: Session[]): number {
+  const productIds = new Set(sessions.map(({ productId }) => productId));
+  productIds.delete(null);
+  return productIds.size;
 }
 
 function countRatings(

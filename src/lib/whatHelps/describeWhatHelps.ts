@@ -34,12 +34,12 @@ export function describeSideEffect({ id, count }: IdCount): string {
   return `${getEffectLabel(id)} in ${formatCount(count, 'session')}`;
 }
 
-/** `THC 6.2% · CBD 9.8%`, `Latest of 3 batches: THC 6.2%`, or the session count without a potency. */
+/** `THC 6.2% · CBD 9.8%`, `THC 6.2% (latest of 3 batches)`, or the session count without a potency. */
 export function describeRowSource(row: WhatHelpsRow, unitsPct: boolean): string {
   const potency = row.product ? formatProductPotency(row.product, unitsPct) : '';
   const batches = row.product && row.batchCount > 1 ? `${row.batchCount} batches` : '';
   if (!potency) return joinDetails([formatCount(row.sessionCount, 'session'), batches]);
-  return batches ? `Latest of ${batches}: ${potency}` : potency;
+  return batches ? `${potency} (latest of ${batches})` : potency;
 }
 
 /** Returns one line each for the effects, the other side effects and the unrated sessions, if any. */

@@ -21,8 +21,9 @@ export function groupSessions(
   products: Product[],
   { conditionId, range, grouping }: WhatHelpsQuery,
 ): Map<string, Session[]> {
-  const matchingSessions = selectSessions(sessions, range).filter(({ conditionIds }) =>
-    conditionIds.includes(conditionId),
+  const matchingSessions = selectSessions(
+    sessions.filter(({ conditionIds }) => conditionIds.includes(conditionId)),
+    range,
   );
   if (grouping === 'method') return groupBy(matchingSessions, ({ method }) => method);
 
