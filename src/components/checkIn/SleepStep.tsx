@@ -3,13 +3,19 @@ import { View } from 'react-native';
 
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Section } from '@/src/components/ui/Section';
-import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { SLEEP_QUALITY_LABELS } from '@/src/constants/labels';
 import { listRatingOptions } from '@/src/lib/checkIns/listRatingOptions';
 import type { CheckInAnswers } from '@/src/types/checkIn';
 
+import { OptionGrid } from './OptionGrid';
 import { SleepHoursPicker } from './SleepHoursPicker';
+
+/** With one word on each line, the five options fit in one row on a narrow phone. */
+const QUALITY_OPTIONS = listRatingOptions(SLEEP_QUALITY_LABELS).map((option) => ({
+  ...option,
+  text: option.label.replace(' ', '\n'),
+}));
 
 type Props = { answers: CheckInAnswers; onChange: (changes: Partial<CheckInAnswers>) => void };
 
@@ -23,11 +29,12 @@ export function SleepStep({ answers, onChange }: Props): ReactElement {
         />
       </Section>
       <Section title="Sleep quality">
-        <SegmentedControl
+        <OptionGrid
           label="Sleep quality"
-          options={listRatingOptions(SLEEP_QUALITY_LABELS)}
+          options={QUALITY_OPTIONS}
           value={answers.sleepQuality}
           onChange={(sleepQuality) => onChange({ sleepQuality })}
+          cellClass="min-w-14 grow"
         />
       </Section>
       <RowGroup>

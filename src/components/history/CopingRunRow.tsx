@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
+import { COPING_TOOLS } from '@/src/constants/copingTools';
 import { getCopingToolName } from '@/src/lib/coping/copingTools';
 import { formatTime } from '@/src/lib/dates/formatDates';
 import { getTimestampTime } from '@/src/lib/dates/localDate';
@@ -12,6 +13,8 @@ const OUTCOME_SUMMARIES = { better: 'Felt better', same: 'Felt the same', worse:
 
 export function CopingRunRow({ copingRun }: { copingRun: CopingRun }): ReactElement {
   const { toolId, startedAt, completed, outcome } = copingRun;
+  // A restored run can refer to a tool that this version does not bundle.
+  const tool = COPING_TOOLS.find(({ id }) => id === toolId);
   return (
     <ListRow
       title={getCopingToolName(toolId)}
@@ -20,7 +23,7 @@ export function CopingRunRow({ copingRun }: { copingRun: CopingRun }): ReactElem
         completed ? 'Finished' : 'Ended early',
         outcome && OUTCOME_SUMMARIES[outcome],
       ])}
-      leading={<IconTile icon="heart" tone="info" />}
+      leading={<IconTile icon={tool?.icon ?? 'heart'} tone={tool?.tone} />}
     />
   );
 }

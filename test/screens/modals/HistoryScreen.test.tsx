@@ -107,6 +107,14 @@ describe('the chosen day', () => {
     expect(getRadio('Tuesday, January 5, severity 7 of 16')).toBeOnTheScreen();
   });
 
+  test('a session added to it starts on that day', async () => {
+    const { user } = await openDay();
+
+    await user.press(getButton('Add a session'));
+
+    expect(getButton(/^Started, .*Jan(uary)? 5/)).toBeOnTheScreen();
+  });
+
   test('deleting a check-in keeps that day’s sessions', async () => {
     const { user, restartApp } = await openDay({
       checkIns: [createCheckIn({ date: DATE })],

@@ -77,6 +77,18 @@ describe('sessions', () => {
     expect(getButton('Harlequin, Vape · 3 puffs · 11 hours ago')).toBeOnTheScreen();
   });
 
+  test('Same as last opens the editor with the values of the latest session', async () => {
+    const sessions = [
+      createSession({ amount: '2 puffs' }),
+      createSession({ amount: '1 gummy', startedAt: LAST_NIGHT }),
+    ];
+    const { user } = await renderApp({ journal: { sessions } });
+
+    await user.press(getButton('Same as last'));
+
+    expect(screen.getByLabelText(/^Amount/)).toHaveDisplayValue('2 puffs');
+  });
+
   test('offers no Same as last without a session', async () => {
     await renderApp();
 
