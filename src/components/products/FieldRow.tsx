@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
-const MIN_FIELD_WIDTH = 130;
+const MIN_FIELD_WIDTH = 136;
 
 /** Lays fields side by side, and stacks them on a narrow screen or with large text. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {

@@ -33,9 +33,10 @@ export function ProductList({
   onPress,
 }: Props): ReactElement {
   const unitsPct = useSetting('unitsPct');
-  const usages = listProductUsage(products, useSessions());
+  const sessions = useSessions();
   const [query, setQuery] = useState('');
   const [visibleCount, setVisibleCount] = useState(initialCount);
+  const usages = listProductUsage(products, sessions);
   const searchText = query.trim().toLowerCase();
   const matches = usages.filter(({ product }) => product.strain.toLowerCase().includes(searchText));
 

@@ -1,14 +1,18 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { Button } from '@/src/components/ui/Button';
-import { EmptyState } from '@/src/components/ui/EmptyState';
+import { Illustration } from '@/src/components/ui/Illustration';
 import { RowGroup } from '@/src/components/ui/RowGroup';
+import { Section } from '@/src/components/ui/Section';
 import { StackScreen } from '@/src/components/ui/StackScreen';
 import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
 import { hideToast } from '@/src/stores/toastStore';
 import { NEW_SESSION_DRAFT_ID, type SessionDraft } from '@/src/types/sessionDraft';
 
 import { DraftRow } from './DraftRow';
+
+/** Low enough that the draft is in view on a small phone. */
+const ILLUSTRATION_HEIGHT = 88;
 
 type Props = { title: string; draft: SessionDraft; onResume: () => void; onDiscard: () => void };
 
@@ -30,10 +34,10 @@ export function DraftPrompt({ title, draft, onResume, onDiscard }: Props): React
         </>
       }
     >
-      <EmptyState
-        icon="create"
+      <Illustration height={ILLUSTRATION_HEIGHT} />
+      <Section
         title={isNewSession ? 'You have an unfinished session' : 'You have unsaved changes'}
-        message={
+        description={
           isNewSession
             ? 'Pick up where you left off, or discard it and start over.'
             : 'Pick up where you left off, or discard them and keep the session as it was.'
@@ -42,7 +46,7 @@ export function DraftPrompt({ title, draft, onResume, onDiscard }: Props): React
         <RowGroup>
           <DraftRow form={draft.form} />
         </RowGroup>
-      </EmptyState>
+      </Section>
     </StackScreen>
   );
 }

@@ -63,6 +63,12 @@ export function SessionProductCard({
     onChange(NO_PRODUCT);
   }
 
+  function startScan(): void {
+    // The scanner offers manual entry, for which the fields must be open on return.
+    if (!product) setIsExpanded(true);
+    onScan();
+  }
+
   const methodField = (
     <FieldFrame label="Method">
       <SegmentedControl
@@ -90,7 +96,7 @@ export function SessionProductCard({
           icon="scan"
           variant="secondary"
           size="compact"
-          onPress={onScan}
+          onPress={startScan}
         />
         {(product || !hasFields) && (
           <Button
