@@ -5,12 +5,10 @@ import { captureRef } from 'react-native-view-shot';
 import { PALETTES } from '@/src/constants/theme';
 import { EMPTY_EMERGENCY_CARD } from '@/src/types/emergencyCard';
 import { getButton } from '@/test/support/queries';
-import { advanceTime, pressAndroidBack } from '@/test/support/renderApp';
+import { pressAndroidBack } from '@/test/support/renderApp';
 import { pressButtons, renderSubScreen } from '@/test/support/subScreens';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
-
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 const PNG_BASE64 = 'iVBORw0KGgo=';
 const OTHER_HEADINGS = /What calms me|Please don’t|Who to call|Conditions|Medications/;
@@ -138,12 +136,13 @@ test.each([
   expect(getButton(buttonName)).toBeEnabled();
 });
 
-testOnAndroid('the back button leaves the editor for the preview', async () => {
-  const { user } = await renderCard({ name: 'Sam' });
-  await pressButtons(user, 'Edit card');
+if (Platform.OS === 'android') {
+  test('the back button leaves the editor for the preview', async () => {
+    const { user } = await renderCard({ name: 'Sam' });
+    await pressButtons(user, 'Edit card');
 
-  await pressAndroidBack();
-  await advanceTime(0);
+    await pressAndroidBack();
 
-  expect(getButton('Share image')).toBeOnTheScreen();
-});
+    expect(getButton('Share image')).toBeOnTheScreen();
+  });
+}

@@ -13,8 +13,6 @@ import { getButton, queryButton } from '@/test/support/queries';
 import { pressAndroidBack, renderApp, suspendAppUntil } from '@/test/support/renderApp';
 import { pressButtons, renderSubScreen } from '@/test/support/subScreens';
 
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
-
 const dayFourBreak = createBreak({ startDate: '2027-01-07', checkedDays: ['2027-01-07'] });
 const endedBreak = createBreak({ startDate: '2027-01-01', status: 'ended', endedAt: NOW });
 
@@ -79,14 +77,16 @@ describe('planning', () => {
     expect(getButton('Start break')).toBeDisabled();
   });
 
-  testOnAndroid('the back button returns to the overview', async () => {
-    const { user } = await renderBreaks();
-    await pressButtons(user, 'Plan a break');
+  if (Platform.OS === 'android') {
+    test('the back button returns to the overview', async () => {
+      const { user } = await renderBreaks();
+      await pressButtons(user, 'Plan a break');
 
-    await pressAndroidBack();
+      await pressAndroidBack();
 
-    expect(getButton('Plan a break')).toBeOnTheScreen();
-  });
+      expect(getButton('Plan a break')).toBeOnTheScreen();
+    });
+  }
 });
 
 describe('an active break', () => {
