@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { getCopingTool } from '@/src/lib/coping/copingTools';
+import { getCopingTool, isSleepTool } from '@/src/lib/coping/copingTools';
 import {
   advancePlayback,
   createPlayback,
@@ -43,6 +43,12 @@ export const usePlayerStore = create<PlayerState>(() => ({ request: null, active
 
 export function useIsPlayerOpen(): boolean {
   return usePlayerStore((state) => state.request !== null);
+}
+
+export function useIsSleepToolOpen(): boolean {
+  return usePlayerStore(
+    ({ request }) => request !== null && isSleepTool(getCopingTool(request.toolId)),
+  );
 }
 
 function createActiveRun(toolId: string, script: CopingScript): ActiveRun {

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/src/components/ui/Button';
 import { ButtonRow } from '@/src/components/ui/ButtonRow';
@@ -8,6 +9,7 @@ import { Text } from '@/src/components/ui/Text';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { isSleepTool } from '@/src/lib/coping/copingTools';
 import { closePlayer, resumePlayer, setRunOutcome, type ActiveRun } from '@/src/stores/playerStore';
+import type { CopingRun } from '@/src/types/copingRun';
 import type { CopingTool } from '@/src/types/copingTool';
 
 import { PlayerIntro } from './PlayerIntro';
@@ -27,7 +29,7 @@ function getClosingMessage({ tool, activeRun }: Props): { title: string; text: s
   if (activeRun.playback.status === 'ended') {
     return {
       title: 'Stopping is fine',
-      text: 'You can pick up where you left off, or leave it here.',
+      text: 'Pick up where you left off, or leave it here.',
     };
   }
   return { title: isSleepTool(tool) ? 'Rest now' : 'Take your time', text: tool.closingText };
@@ -35,15 +37,25 @@ function getClosingMessage({ tool, activeRun }: Props): { title: string; text: s
 
 /** The last screen of a run that finished or was ended. */
 export function ClosingView({ tool, activeRun }: Props): ReactElement {
-  const { outcome } = activeRun.record;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  // After Keep going the question is asked afresh. The stored outcome stays until it is answered.
+  const [outcome, setOutcome] = useState<CopingRun['outcome']>(null);
   const isDim = isSleepTool(tool);
   const { title, text } = getClosingMessage({ tool, activeRun });
   // The user of a sleep tool may be asleep by the time it finishes.
   const isSilent = isDim && activeRun.playback.status === 'finished';
   useAnnouncement(isSilent ? null : `${title}. ${text}`);
 
+  function selectOutcome(selectedOutcome: CopingRun['outcome']): void {
+    setOutcome(selectedOutcome);
+    setRunOutcome(selectedOutcome);
+    // With large text, the offer would otherwise appear above the visible area.
+    if (selectedOutcome === 'worse') scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <PlayerLayout
+      scrollRef={scrollRef}
       title={tool.name}
       footer={
         <ButtonRow>
@@ -78,7 +90,7 @@ export function ClosingView({ tool, activeRun }: Props): ReactElement {
           label={OUTCOME_QUESTION}
           options={OUTCOME_OPTIONS}
           value={outcome}
-          onChange={setRunOutcome}
+          onChange={selectOutcome}
         />
       </View>
     </PlayerLayout>

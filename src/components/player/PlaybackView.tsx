@@ -28,9 +28,19 @@ import { PlayerLayout } from './PlayerLayout';
 import { SpokenGuidanceButton } from './SpokenGuidanceButton';
 import { ToolAnimation } from './ToolAnimation';
 
-type Props = { tool: CopingTool; activeRun: ActiveRun; prompt?: string };
+type Props = {
+  tool: CopingTool;
+  activeRun: ActiveRun;
+  prompt?: string;
+  isScreenReaderEnabled: boolean;
+};
 
-export function PlaybackView({ tool, activeRun, prompt }: Props): ReactElement {
+export function PlaybackView({
+  tool,
+  activeRun,
+  prompt,
+  isScreenReaderEnabled,
+}: Props): ReactElement {
   const { playback } = activeRun;
   const { timeline, elapsedMs } = playback;
   const cue = getCueAt(timeline, elapsedMs);
@@ -42,12 +52,12 @@ export function PlaybackView({ tool, activeRun, prompt }: Props): ReactElement {
   const togglePause = useSinglePress(isPlaying ? pausePlayer : resumePlayer);
   const skipStep = useSinglePress(skipPlayerStep);
   usePlaybackTimer(playback);
-  useCueFeedback(isPlaying ? cue : null);
+  useCueFeedback(isPlaying ? cue : null, isScreenReaderEnabled);
 
   return (
     <PlayerLayout
       title={tool.name}
-      headerAction={<SpokenGuidanceButton />}
+      headerAction={!isScreenReaderEnabled && <SpokenGuidanceButton />}
       footer={
         <ButtonRow>
           <Button label="End" variant={isDim ? 'inverse' : 'secondary'} onPress={endPlayer} />

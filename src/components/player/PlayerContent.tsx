@@ -8,15 +8,13 @@ import { ClosingView } from './ClosingView';
 import { PlaybackView } from './PlaybackView';
 import { ScriptChoiceView } from './ScriptChoiceView';
 
-export function PlayerContent({
-  tool,
-  prompt,
-}: {
-  tool: CopingTool;
-  prompt?: string;
-}): ReactElement {
+type Props = { tool: CopingTool; prompt?: string; isScreenReaderEnabled: boolean };
+
+export function PlayerContent(props: Props): ReactElement {
+  const { tool, isScreenReaderEnabled } = props;
   const activeRun = usePlayerStore((state) => state.activeRun);
-  if (!activeRun) return <ScriptChoiceView tool={tool} />;
+  if (!activeRun)
+    return <ScriptChoiceView tool={tool} isScreenReaderEnabled={isScreenReaderEnabled} />;
   if (isPlaybackOver(activeRun.playback)) return <ClosingView tool={tool} activeRun={activeRun} />;
-  return <PlaybackView tool={tool} activeRun={activeRun} prompt={prompt} />;
+  return <PlaybackView {...props} activeRun={activeRun} />;
 }

@@ -14,12 +14,17 @@ import { SpokenGuidanceButton } from './SpokenGuidanceButton';
 
 const PREVIEW_SIZE = 64;
 
+type Props = { tool: CopingTool; isScreenReaderEnabled: boolean };
+
 /** The choices sit at the bottom, within reach of one thumb. */
-export function ScriptChoiceView({ tool }: { tool: CopingTool }): ReactElement {
+export function ScriptChoiceView({ tool, isScreenReaderEnabled }: Props): ReactElement {
   useAnnouncement(tool.choiceTitle);
 
   return (
-    <PlayerLayout title={tool.name} headerAction={<SpokenGuidanceButton />}>
+    <PlayerLayout
+      title={tool.name}
+      headerAction={!isScreenReaderEnabled && <SpokenGuidanceButton />}
+    >
       <PlayerIntro
         tool={tool}
         title={tool.choiceTitle ?? tool.name}

@@ -21,13 +21,12 @@ export function WorseOutcomeOffer({
   useAnnouncement(`${TITLE}. Another tool and the crisis line are above.`);
 
   return (
-    <View className="grow justify-center gap-3 pb-3">
+    <View className="grow justify-center gap-2.5">
       <Text role="heading" variant="heading" className="text-center">
         {TITLE}
       </Text>
-      <Text color="foregroundSecondary" className="pb-2 text-center">
-        Try something different, or talk to a person. {UNMONITORED_NOTE} The {CRISIS_LINE.name}{' '}
-        answers at any hour.
+      <Text color="foregroundSecondary" className="text-center">
+        Try something different, or call the {CRISIS_LINE.name}. {UNMONITORED_NOTE}
       </Text>
       <Button
         label={`Try ${getCopingToolName(alternativeToolId).toLowerCase()}`}

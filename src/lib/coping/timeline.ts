@@ -2,7 +2,7 @@ import type { BreathingStep, CopingScript, GuidanceStep } from '@/src/types/copi
 
 export const MS_PER_SECOND = 1000;
 
-type BreathPhase = 'inhale' | 'hold' | 'exhale';
+export type BreathPhase = 'inhale' | 'hold' | 'exhale';
 
 type CueContent = {
   title: string;

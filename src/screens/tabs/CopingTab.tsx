@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { ToolCard } from '@/src/components/coping/ToolCard';
+import { ToolCardGrid } from '@/src/components/coping/ToolCardGrid';
 import { ToolRow } from '@/src/components/coping/ToolRow';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
@@ -25,11 +24,7 @@ export function CopingTab(): ReactElement {
   return (
     <TabScreen title="Coping tools">
       <Section title="Right now">
-        <View className="flex-row flex-wrap gap-3">
-          {immediateTools.slice(0, CARD_COUNT).map((tool) => (
-            <ToolCard key={tool.id} tool={tool} />
-          ))}
-        </View>
+        <ToolCardGrid tools={immediateTools.slice(0, CARD_COUNT)} />
         <RowGroup>{immediateTools.slice(CARD_COUNT).map(renderToolRow)}</RowGroup>
       </Section>
       <Section title="Can’t sleep">

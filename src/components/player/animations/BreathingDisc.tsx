@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/src/components/ui/Icon';
-import { Text } from '@/src/components/ui/Text';
 import type { ColorRole } from '@/src/constants/theme';
 import { useTheme } from '@/src/hooks/useTheme';
 
 import type { AnimationProps } from './animationProps';
+import { DiscNumber } from './DiscNumber';
 import { ScalingCircle } from './ScalingCircle';
 
 const CIRCLES = [
@@ -43,14 +43,7 @@ export function BreathingDisc({
         />
       ))}
       {cue.breathPhase ? (
-        <Text
-          allowFontScaling={false}
-          variant="section"
-          color={labelColor}
-          style={{ fontSize: size * 0.2, lineHeight: size * 0.26 }}
-        >
-          {remainingSeconds}
-        </Text>
+        <DiscNumber value={remainingSeconds} size={size} color={labelColor} />
       ) : (
         <Icon name="square-outline" size={size * 0.18} color={labelColor} />
       )}

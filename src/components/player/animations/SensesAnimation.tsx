@@ -7,6 +7,7 @@ import { useTheme } from '@/src/hooks/useTheme';
 import type { Sense } from '@/src/types/copingTool';
 
 import type { AnimationProps } from './animationProps';
+import { DiscNumber } from './DiscNumber';
 import { computeOscillation } from './oscillation';
 import { ScalingCircle } from './ScalingCircle';
 
@@ -41,12 +42,11 @@ function SenseMarker({ size, index, icon, isCurrent }: SenseMarkerProps): ReactE
   );
 }
 
-/** The five senses around the current one, with a dot for each thing to notice. */
+/** The five senses around the number of things to notice, with a dot for each. */
 export function SensesAnimation({ size, cue, motion }: AnimationProps): ReactElement {
   const { colors } = useTheme();
   const { timeMs } = motion;
   const pulse = useDerivedValue(() => computeOscillation(timeMs.get(), PULSE_PERIOD_MS));
-  const currentSense = SENSES.find(({ id }) => id === cue.focus);
   const circleProps = { level: pulse, color: colors.caution };
 
   return (
@@ -56,9 +56,13 @@ export function SensesAnimation({ size, cue, motion }: AnimationProps): ReactEle
       {SENSES.map(({ id, icon }, index) => (
         <SenseMarker key={id} size={size} index={index} icon={icon} isCurrent={id === cue.focus} />
       ))}
-      <Icon name={currentSense?.icon ?? 'footsteps'} size={size * 0.2} color="onPrimary" />
-      {currentSense && (
-        <View className="flex-row" style={{ gap: size * 0.016, marginTop: size * 0.016 }}>
+      {cue.focus ? (
+        <DiscNumber value={cue.stepCueCount} size={size} color="onPrimary" />
+      ) : (
+        <Icon name="footsteps" size={size * 0.2} color="onPrimary" />
+      )}
+      {cue.focus && (
+        <View className="flex-row" style={{ gap: size * 0.016, marginBottom: size * 0.04 }}>
           {Array.from({ length: cue.stepCueCount }, (_, index) => (
             <View
               key={index}

@@ -34,9 +34,9 @@ export const REGIONS_BY_AREA: Record<BodyArea, Ellipse[]> = {
   shoulders: [{ cx: 0, cy: 50, rx: 42, ry: 13 }],
   face: [{ cx: 0, cy: 23, rx: 20, ry: 20 }],
   chest: [{ cx: 0, cy: 64, rx: 23, ry: 19 }],
-  stomach: [{ cx: 0, cy: 91, rx: 23, ry: 19 }],
-  thighs: [{ cx: 0, cy: 125, rx: 33, ry: 24 }],
-  calves: [{ cx: 0, cy: 160, rx: 33, ry: 22 }],
+  stomach: [{ cx: 0, cy: 87, rx: 23, ry: 16 }],
+  thighs: mirrorEllipse({ cx: 13, cy: 131, rx: 13, ry: 18 }),
+  calves: mirrorEllipse({ cx: 11, cy: 161, rx: 13, ry: 20 }),
   feet: [{ cx: 0, cy: 186, rx: 34, ry: 14 }],
   body: [{ cx: 0, cy: 100, rx: 90, ry: 150 }],
 };

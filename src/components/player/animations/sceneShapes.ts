@@ -26,10 +26,10 @@ function createPinePath(x: number, y: number, height: number): string {
     .join('');
 }
 
-/** Spreads `count` particles evenly and irregularly over the view box, as an R2 sequence. */
+/** Spreads `count` particles over the view box. The quadratic term keeps them from forming lines. */
 function scatterParticles(count: number, createPath: (x: number, y: number) => string): string {
   return Array.from({ length: count }, (_, index) =>
-    createPath(Math.round(index * 75.488) % 100, 3 + (Math.round(index * 56.984) % 92)),
+    createPath((index * 100) / count, 3 + ((7 * index ** 2 + 37 * index) % 89)),
   ).join('');
 }
 

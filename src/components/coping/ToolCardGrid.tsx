@@ -10,8 +10,7 @@ import { formatToolDuration } from '@/src/lib/coping/copingTools';
 import { openPlayer } from '@/src/stores/playerStore';
 import type { CopingTool } from '@/src/types/copingTool';
 
-/** Shares a wrapping row with another card, and takes the whole row when its name needs it. */
-export function ToolCard({ tool }: { tool: CopingTool }): ReactElement {
+function ToolCard({ tool }: { tool: CopingTool }): ReactElement {
   const { containerClass, color } = TONE_STYLES[tool.tone];
   const duration = formatToolDuration(tool);
 
@@ -20,7 +19,7 @@ export function ToolCard({ tool }: { tool: CopingTool }): ReactElement {
       role="button"
       aria-label={`${tool.name}, ${duration}`}
       onPress={() => openPlayer({ toolId: tool.id })}
-      className={`min-h-32 min-w-[47%] max-w-full grow overflow-hidden rounded-card ${containerClass}`}
+      className={`min-h-32 grow overflow-hidden rounded-card ${containerClass}`}
     >
       <Waves color={color} opacity={0.13} />
       <View className="grow justify-between gap-4 py-4 pl-4 pr-1">
@@ -31,5 +30,18 @@ export function ToolCard({ tool }: { tool: CopingTool }): ReactElement {
         </View>
       </View>
     </Touchable>
+  );
+}
+
+/** Two cards to a row, or one when large text needs the width. */
+export function ToolCardGrid({ tools }: { tools: CopingTool[] }): ReactElement {
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {tools.map((tool) => (
+        <View key={tool.id} className="min-w-[49.5%] max-w-full grow p-1.5">
+          <ToolCard tool={tool} />
+        </View>
+      ))}
+    </View>
   );
 }
