@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { DialogHost } from '@/src/components/app/DialogHost';
 import { ErrorBoundary } from '@/src/components/app/ErrorBoundary';
@@ -13,6 +13,7 @@ import { RootNavigator } from './RootNavigator';
 /** Everything that shows stored data: the navigator or the recovery screen, with their dialogs. */
 export function JournalLayer(): ReactElement {
   const loadStatus = useStorageStatusStore((state) => state.loadStatus);
+  const [isRetry, setIsRetry] = useState(false);
   if (loadStatus === 'loading') return <LoadingScreen />;
 
   return (
@@ -21,9 +22,17 @@ export function JournalLayer(): ReactElement {
         <NoticeArea />
         {loadStatus === 'ready' ? (
           <ErrorBoundary
-            renderFallback={(retry) => <RecoveryScreen cause="renderError" onRetry={retry} />}
+            renderFallback={(retry) => (
+              <RecoveryScreen
+                cause="renderError"
+                onRetry={() => {
+                  setIsRetry(true);
+                  retry();
+                }}
+              />
+            )}
           >
-            <RootNavigator />
+            <RootNavigator isRetry={isRetry} />
           </ErrorBoundary>
         ) : (
           <RecoveryScreen cause={loadStatus} />

@@ -40,8 +40,13 @@ declare module '@react-navigation/core' {
   interface RootNavigator extends StackNavigator {}
 }
 
+type Props = {
+  /** True after a render error. The launch link is then ignored, since its screen may throw again. */
+  isRetry: boolean;
+};
+
 /** Every screen is a card, never a native modal, which would cover the crisis bar and the lock. */
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ isRetry }: Props): ReactElement {
   const { scheme } = useTheme();
   const isOnboarded = useSetting('onboarded');
   const isMotionReduced = useReducedMotion();
@@ -56,6 +61,9 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      initialState={
+        isRetry ? { routes: [{ name: isOnboarded ? 'Tabs' : 'Onboarding' }] } : undefined
+      }
       theme={createNavigationTheme(scheme)}
       onReady={() => setIsReady(true)}
     >
