@@ -1,7 +1,8 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { IconTile } from '@/src/components/ui/IconTile';
+import { RowIcon } from '@/src/components/settings/RowIcon';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
+import { useExclusiveTask } from '@/src/hooks/useExclusiveTask';
 import { useServices } from '@/src/hooks/useServices';
 import { showDialog } from '@/src/stores/dialogStore';
 import { unlockApp } from '@/src/stores/lockStore';
@@ -21,16 +22,12 @@ function explainMissingPasscode(): void {
 export function AppLockRow(): ReactElement {
   const { authentication } = useServices();
   const isEnabled = useSetting('appLockEnabled');
-  const isPromptingRef = useRef(false);
 
-  async function changeLock(appLockEnabled: boolean): Promise<void> {
-    if (isPromptingRef.current) return;
-    isPromptingRef.current = true;
+  async function toggleLock(): Promise<void> {
+    const appLockEnabled = !isEnabled;
     const result = await authentication.authenticate(
       appLockEnabled ? 'Turn on app lock' : 'Turn off app lock',
     );
-    isPromptingRef.current = false;
-
     if (result === 'cancelled') return;
     if (result === 'failed') return showToast('Your phone couldn’t confirm it’s you. Try again.');
     if (result === 'notEnrolled' && appLockEnabled) return explainMissingPasscode();
@@ -38,15 +35,15 @@ export function AppLockRow(): ReactElement {
     updateSettings({ appLockEnabled });
   }
 
+  const { startTask } = useExclusiveTask(toggleLock);
+
   return (
     <SwitchRow
       title="App lock"
-      subtitle={
-        isEnabled ? 'Locks after a minute away' : 'Use your face, fingerprint or phone passcode'
-      }
-      leading={<IconTile icon="lock-closed" />}
+      subtitle={isEnabled ? 'Locks after a minute away' : 'Face, fingerprint or passcode'}
+      leading={<RowIcon icon="lock-closed" />}
       isOn={isEnabled}
-      onChange={(isOn) => void changeLock(isOn)}
+      onChange={startTask}
     />
   );
 }

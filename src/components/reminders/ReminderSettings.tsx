@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { IconTile } from '@/src/components/ui/IconTile';
+import { RowIcon } from '@/src/components/settings/RowIcon';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
@@ -53,12 +53,12 @@ export function ReminderSettings(): ReactElement {
     <RowGroup>
       <SwitchRow
         title="Daily reminder"
-        subtitle={problemMessage ?? 'Skipped once you’ve checked in'}
+        subtitle={problemMessage ?? 'Skipped after a check-in'}
         leading={
           problem ? (
-            <IconTile icon="notifications-off" tone="caution" />
+            <RowIcon icon="notifications-off" tone="caution" />
           ) : (
-            <IconTile icon="notifications" />
+            <RowIcon icon="notifications" />
           )
         }
         isOn={isEnabled}
@@ -68,7 +68,7 @@ export function ReminderSettings(): ReactElement {
         <ListRow
           title="Open system settings"
           subtitle="Allow notifications for Evenkeel"
-          leading={<IconTile icon="open" tone="caution" />}
+          leading={<RowIcon icon="open" tone="caution" />}
           onPress={openSystemSettings}
         />
       )}
@@ -76,7 +76,7 @@ export function ReminderSettings(): ReactElement {
         <ListRow
           title="Reminder time"
           subtitle={`Around ${formatTime(time)}`}
-          leading={<IconTile icon="time" />}
+          leading={<RowIcon icon="time" />}
           onPress={() => void pickTime()}
         />
       )}

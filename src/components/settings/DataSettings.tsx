@@ -1,42 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AppLockRow } from '@/src/components/lock/AppLockRow';
-import { IconTile } from '@/src/components/ui/IconTile';
-import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { formatFullDate } from '@/src/lib/dates/formatDates';
 import { getTimestampDate } from '@/src/lib/dates/localDate';
 import { useSetting } from '@/src/stores/settingsStore';
 
+import { LinkRow } from './LinkRow';
+
 export function DataSettings(): ReactElement {
-  const navigation = useNavigation();
   const lastBackupAt = useSetting('lastBackupAt');
 
   return (
     <RowGroup>
       <AppLockRow />
-      <ListRow
+      <LinkRow
         title="Back up and export"
         subtitle={
           lastBackupAt
             ? `Last backup ${formatFullDate(getTimestampDate(lastBackupAt))}`
             : 'No backup yet'
         }
-        leading={<IconTile icon="download" />}
-        onPress={() => navigation.navigate('Backup')}
+        icon="download"
+        routeName="Backup"
       />
-      <ListRow
-        title="Restore from a backup"
-        leading={<IconTile icon="refresh" />}
-        onPress={() => navigation.navigate('Restore')}
-      />
-      <ListRow
-        title="Delete all data"
-        titleColor="danger"
-        leading={<IconTile icon="trash" tone="danger" />}
-        onPress={() => navigation.navigate('DeleteAll')}
-      />
+      <LinkRow title="Restore from a backup" icon="refresh" routeName="Restore" />
+      <LinkRow title="Delete all data" icon="trash" tone="danger" routeName="DeleteAll" />
     </RowGroup>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { IconTile } from '@/src/components/ui/IconTile';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { updateSettings, useSetting } from '@/src/stores/settingsStore';
 
 import { ChoiceRow } from './ChoiceRow';
+import { RowIcon } from './RowIcon';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -42,8 +42,8 @@ export function PreferenceSettings(): ReactElement {
       />
       <SwitchRow
         title="Haptics"
-        subtitle="Light taps as you choose and breathe"
-        leading={<IconTile icon="pulse" tone="info" />}
+        subtitle="Light taps you can feel"
+        leading={<RowIcon icon="pulse" tone="info" />}
         isOn={hapticsEnabled}
         onChange={(isOn) => updateSettings({ hapticsEnabled: isOn })}
       />

@@ -12,16 +12,15 @@ import { TriggerLabelForm } from './TriggerLabelForm';
 type Props = {
   trigger: TriggerOption;
   onArchive: () => void;
-  /** Called when the row changes its height, which moves other controls under the finger. */
-  onResize: () => void;
+  onFormClose: () => void;
 };
 
-export function ActiveTriggerRow({ trigger, onArchive, onResize }: Props): ReactElement {
+export function ActiveTriggerRow({ trigger, onArchive, onFormClose }: Props): ReactElement {
   const [isRenaming, setIsRenaming] = useState(false);
 
-  function toggleRenaming(): void {
-    setIsRenaming(!isRenaming);
-    onResize();
+  function closeForm(): void {
+    setIsRenaming(false);
+    onFormClose();
   }
 
   if (isRenaming) {
@@ -34,10 +33,10 @@ export function ActiveTriggerRow({ trigger, onArchive, onResize }: Props): React
           submitLabel="Save"
           onSubmit={(label) => {
             updateTrigger(trigger, { label });
-            toggleRenaming();
+            closeForm();
           }}
         >
-          <Button label="Cancel" variant="secondary" size="compact" onPress={toggleRenaming} />
+          <Button label="Cancel" variant="secondary" size="compact" onPress={closeForm} />
         </TriggerLabelForm>
       </View>
     );
@@ -46,12 +45,12 @@ export function ActiveTriggerRow({ trigger, onArchive, onResize }: Props): React
   return (
     <ListRow
       title={trigger.label}
-      trailing={
-        <View className="-my-2 -mr-2 flex-row">
+      accessory={
+        <View className="-my-2 -mr-2 ml-auto flex-row">
           <IconButton
             icon="create-outline"
             label={`Rename ${trigger.label}`}
-            onPress={toggleRenaming}
+            onPress={() => setIsRenaming(true)}
           />
           <IconButton
             icon="archive-outline"

@@ -46,6 +46,7 @@ export function TriggerLabelForm({
         error={error}
         value={text}
         maxLength={MAX_TRIGGER_LABEL_LENGTH}
+        autoFocus={trigger !== undefined}
         returnKeyType="done"
         onChangeText={(nextText) => {
           setText(nextText);

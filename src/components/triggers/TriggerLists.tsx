@@ -18,7 +18,7 @@ export function TriggerLists(): ReactElement {
   const activeTriggers = triggers.filter(({ archived }) => !archived);
   const archivedTriggers = triggers.filter(({ archived }) => archived);
 
-  // Rows move after every action, so the second tap of a double tap would hit another trigger.
+  // When rows move, the second tap of a double tap would hit another trigger.
   const [isGuarding, setIsGuarding] = useState(false);
   useEffect(() => {
     if (!isGuarding) return;
@@ -44,7 +44,7 @@ export function TriggerLists(): ReactElement {
                 key={trigger.id}
                 trigger={trigger}
                 onArchive={() => setArchived(trigger, true)}
-                onResize={() => setIsGuarding(true)}
+                onFormClose={() => setIsGuarding(true)}
               />
             ))}
           </RowGroup>
@@ -58,7 +58,6 @@ export function TriggerLists(): ReactElement {
                 key={trigger.id}
                 title={trigger.label}
                 titleColor="foregroundSecondary"
-                trailing={null}
                 accessory={
                   <Button
                     label="Restore"

@@ -7,6 +7,7 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { StackScreen } from '@/src/components/ui/StackScreen';
 import { Text } from '@/src/components/ui/Text';
+import { EMERGENCY_NUMBER } from '@/src/constants/crisisChannels';
 import { DISCLAIMER, UNMONITORED_NOTE } from '@/src/constants/labels';
 
 const TOPICS = [
@@ -16,7 +17,7 @@ const TOPICS = [
     tone: 'info',
     paragraphs: [
       DISCLAIMER,
-      `${UNMONITORED_NOTE} To reach a person, use the bar at the top of the screen. In immediate danger, call 911.`,
+      `${UNMONITORED_NOTE} To reach a person, use the bar at the top of the screen. In immediate danger, call ${EMERGENCY_NUMBER}.`,
     ],
   },
   {

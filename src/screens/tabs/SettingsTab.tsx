@@ -1,18 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ReminderSettings } from '@/src/components/reminders/ReminderSettings';
 import { DataSettings } from '@/src/components/settings/DataSettings';
+import { LinkRow } from '@/src/components/settings/LinkRow';
 import { PreferenceSettings } from '@/src/components/settings/PreferenceSettings';
-import { IconTile } from '@/src/components/ui/IconTile';
-import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Section } from '@/src/components/ui/Section';
 import { TabScreen } from '@/src/components/ui/TabScreen';
 
 export function SettingsTab(): ReactElement {
-  const navigation = useNavigation();
-
   return (
     <TabScreen title="Settings">
       <Section title="Reminder" variant="overline">
@@ -20,17 +16,19 @@ export function SettingsTab(): ReactElement {
       </Section>
       <Section title="Your lists" variant="overline">
         <RowGroup>
-          <ListRow
+          <LinkRow
             title="Triggers"
             subtitle="Add, rename or archive"
-            leading={<IconTile icon="flash" tone="caution" />}
-            onPress={() => navigation.navigate('Triggers')}
+            icon="flash"
+            tone="caution"
+            routeName="Triggers"
           />
-          <ListRow
+          <LinkRow
             title="Products"
             subtitle="Correct or archive"
-            leading={<IconTile icon="pricetag" tone="caution" />}
-            onPress={() => navigation.navigate('Products')}
+            icon="pricetag"
+            tone="caution"
+            routeName="Products"
           />
         </RowGroup>
       </Section>
@@ -42,17 +40,19 @@ export function SettingsTab(): ReactElement {
       </Section>
       <Section title="Evenkeel" variant="overline">
         <RowGroup>
-          <ListRow
+          <LinkRow
             title="Leave a tip"
             subtitle="Optional. Every feature is free."
-            leading={<IconTile icon="heart" tone="neutral" />}
-            onPress={() => navigation.navigate('Tip')}
+            icon="heart"
+            tone="neutral"
+            routeName="Tip"
           />
-          <ListRow
+          <LinkRow
             title="About"
             subtitle="Disclaimer, privacy and research"
-            leading={<IconTile icon="information-circle" tone="neutral" />}
-            onPress={() => navigation.navigate('About')}
+            icon="information-circle"
+            tone="neutral"
+            routeName="About"
           />
         </RowGroup>
       </Section>

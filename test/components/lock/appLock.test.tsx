@@ -126,7 +126,7 @@ describe('Unlock', () => {
 
 describe('after unlocking', () => {
   test.each([
-    ['a minute in the background', '2027-01-10T09:42:01-08:00'],
+    ['it has spent a minute in the background', '2027-01-10T09:42:01-08:00'],
     ['the clock is set backwards', '2027-01-09T09:41:00-08:00'],
   ])('the app locks when %s', async (_case, timestamp) => {
     await renderUnlocked();
