@@ -26,23 +26,27 @@ type Props = {
 };
 
 /** Lists `products`, last used first. A long list is searchable and grows a page at a time. */
-export function ProductList({
-  products,
+export function ProductList({ products, ...listProps }: Props): ReactElement {
+  const sessions = useSessions();
+  return <UsageList usages={listProductUsage(products, sessions)} {...listProps} />;
+}
+
+/** Holds the search state, so that a keystroke does not scan every session again. */
+function UsageList({
+  usages,
   selectedId,
   initialCount = PAGE_SIZE,
   onPress,
-}: Props): ReactElement {
+}: Omit<Props, 'products'> & { usages: ProductUsage[] }): ReactElement {
   const unitsPct = useSetting('unitsPct');
-  const sessions = useSessions();
   const [query, setQuery] = useState('');
   const [visibleCount, setVisibleCount] = useState(initialCount);
-  const usages = listProductUsage(products, sessions);
   const searchText = query.trim().toLowerCase();
   const matches = usages.filter(({ product }) => product.strain.toLowerCase().includes(searchText));
 
   return (
     <View className="gap-3">
-      {(products.length > initialCount || query !== '') && (
+      {(usages.length > initialCount || query !== '') && (
         <TextField
           label="Search by name"
           autoCorrect={false}
