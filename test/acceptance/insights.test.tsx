@@ -58,6 +58,14 @@ async function getPlottedValues(title: string, series) {
   return points.map(({ yValue }) => yValue);
 }
 
+test.each(['History', 'Report'])('the header opens %s', async (name) => {
+  const { user } = await openInsights();
+
+  await user.press(getButton(name));
+
+  expect(screen.getByRole('heading', { name: new RegExp(name, 'i') })).toBeOnTheScreen();
+});
+
 describe('trend', () => {
   test('check 3: a check-in with clusters 2, 1, 3, 0 shows 6 for today', async () => {
     const { user } = await renderApp();
@@ -75,6 +83,12 @@ describe('trend', () => {
     await openInsights({ checkIns });
 
     expect(await getPlottedValues(TREND_TITLE, Line)).toEqual([12, null, 4, 6]);
+  });
+
+  test('a break is named in the legend', async () => {
+    await openInsights({ checkIns: createRecentCheckIns([4]), breaks: [createBreak()] });
+
+    expect(getCard(TREND_TITLE).getByText('Tolerance break')).toBeOnTheScreen();
   });
 
   test('ten years are drawn with at most 60 points', async () => {

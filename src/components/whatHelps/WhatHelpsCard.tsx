@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BarLabel } from '@/src/components/insights/BarLabel';
-import { MethodTile } from '@/src/components/sessions/MethodTile';
 import { Badge } from '@/src/components/ui/Badge';
 import { Card, CARD_CLASS } from '@/src/components/ui/Card';
-import { Icon } from '@/src/components/ui/Icon';
 import { ProgressBar } from '@/src/components/ui/ProgressBar';
 import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
@@ -20,6 +18,7 @@ import {
 } from '@/src/lib/whatHelps/describeWhatHelps';
 import { useSetting } from '@/src/stores/settingsStore';
 
+import { RowHeader } from './RowHeader';
 import { SideEffectBadges } from './SideEffectBadges';
 
 type Props = { row: WhatHelpsRow; onPress?: () => void };
@@ -30,16 +29,7 @@ export function WhatHelpsCard({ row, onPress }: Props): ReactElement {
 
   const content = (
     <>
-      <View className="flex-row items-center gap-3">
-        <MethodTile method={row.method} />
-        <View className="flex-1">
-          <Text variant="bodyStrong">{row.name}</Text>
-          <Text variant="caption" color="foregroundMuted">
-            {source}
-          </Text>
-        </View>
-        {onPress && <Icon name="chevron-forward" color="foregroundMuted" />}
-      </View>
+      <RowHeader row={row} subtitle={source} hasChevron={onPress !== undefined} />
       <View className="gap-0.5">
         {row.ratedCount > 0 && (
           <View className="gap-1 pb-1.5">

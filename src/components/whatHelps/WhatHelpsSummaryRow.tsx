@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { MethodTile } from '@/src/components/sessions/MethodTile';
-import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { getConditionName } from '@/src/lib/content/contentLabels';
@@ -13,6 +10,7 @@ import {
   TOO_FEW_RATINGS_LABEL,
 } from '@/src/lib/whatHelps/describeWhatHelps';
 
+import { RowHeader } from './RowHeader';
 import { SideEffectBadges } from './SideEffectBadges';
 
 type Props = { conditionId: string; row: WhatHelpsRow; onPress: () => void };
@@ -32,16 +30,7 @@ export function WhatHelpsSummaryRow({ conditionId, row, onPress }: Props): React
       <Text variant="overline" color="foregroundMuted">
         {conditionName}
       </Text>
-      <View className="flex-row items-center gap-3">
-        <MethodTile method={row.method} />
-        <View className="flex-1">
-          <Text variant="bodyStrong">{row.name}</Text>
-          <Text variant="caption" color="foregroundMuted">
-            {outcome}
-          </Text>
-        </View>
-        <Icon name="chevron-forward" color="foregroundMuted" />
-      </View>
+      <RowHeader row={row} subtitle={outcome} hasChevron />
       <SideEffectBadges sideEffects={row.prioritySideEffects} />
     </Touchable>
   );
