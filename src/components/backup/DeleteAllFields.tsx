@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/src/components/ui/Card';
 import { IconTile } from '@/src/components/ui/IconTile';
@@ -16,10 +17,12 @@ export function DeleteAllFields({ form, children }: Props): ReactElement {
   return (
     <>
       <Card>
-        <IconTile icon="trash" tone="danger" />
-        <Text role="heading" variant="section">
-          This can’t be undone
-        </Text>
+        <View className="flex-row items-center gap-3">
+          <IconTile icon="trash" tone="danger" />
+          <Text role="heading" variant="section" className="flex-1">
+            This can’t be undone
+          </Text>
+        </View>
         <Text color="foregroundSecondary">
           It erases every check-in, session, product and break on this phone, along with your coping
           history, emergency card, report notes, settings and reminders.

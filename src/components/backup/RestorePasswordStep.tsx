@@ -67,7 +67,7 @@ export function RestorePasswordStep({ encryptedBackup, onResult }: Props): React
       <Card className="py-1">
         <ListRow
           title={TITLE}
-          subtitle="Enter the one you chose when you made it."
+          subtitle="Enter the one you chose for it."
           leading={<IconTile icon="lock-closed" />}
         />
         <PasswordField

@@ -17,6 +17,7 @@ import type { RestorePreview } from '@/src/lib/backup/previewRestore';
 import { formatFullDate } from '@/src/lib/dates/formatDates';
 import { getTimestampDate } from '@/src/lib/dates/localDate';
 import { formatCount, formatInteger } from '@/src/lib/text/formatNumbers';
+import { joinDetails } from '@/src/lib/text/joinDetails';
 import { restoreBackup } from '@/src/stores/journalBackup';
 import type { Backup } from '@/src/types/backup';
 
@@ -88,7 +89,7 @@ export function RestorePreviewStep({ backup, preview, onRestored }: Props): Reac
           />
         ))}
         {filledLabels.length > 0 && (
-          <ListRow title="Also fills in" subtitle={`Your ${filledLabels.join(', ')}`} />
+          <ListRow title="Also fills in" subtitle={joinDetails(filledLabels)} />
         )}
       </RowGroup>
       {backup.isPartial && (

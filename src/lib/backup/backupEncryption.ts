@@ -8,7 +8,7 @@ import { normalizePassword } from './password';
 import { stringifyBackupFile } from './serializeBackup';
 import { TIME_SLICE_MS } from './timeSlice';
 
-export const DEFAULT_KDF_PARAMETERS: KdfParameters = {
+const DEFAULT_KDF_PARAMETERS: KdfParameters = {
   memoryKib: 19_456,
   iterationCount: 2,
   parallelism: 1,

@@ -15,9 +15,9 @@ const COLLECTIONS = [
 ] as const;
 
 const VALUE_STORES = [
-  { storeName: 'emergencyCard', label: 'emergency card' },
-  { storeName: 'report', label: 'report notes and options' },
-  { storeName: 'settings', label: 'preferences' },
+  { storeName: 'emergencyCard', label: 'Emergency card' },
+  { storeName: 'report', label: 'Report details' },
+  { storeName: 'settings', label: 'Preferences' },
 ] as const;
 
 export type RestorePreview = {

@@ -21,7 +21,7 @@ export const RESTORE_ERROR_MESSAGES: Record<RestoreError, { title: string; advic
   },
   invalidJson: {
     title: 'That backup is cut short or broken',
-    advice: 'It may not have finished copying. Copy it again, or choose another backup.',
+    advice: 'It may have been edited, or not finished copying. Get a new copy of the original.',
   },
   newerFormat: {
     title: 'That backup is from a newer version of Evenkeel',
@@ -29,7 +29,8 @@ export const RESTORE_ERROR_MESSAGES: Record<RestoreError, { title: string; advic
   },
   invalidContent: {
     title: 'That backup is damaged',
-    advice: 'Part of it changed after it was made. Choose another copy or an earlier backup.',
+    advice:
+      'A value in it is missing or was changed. Choose an unedited copy or an earlier backup.',
   },
   excessiveKdf: {
     title: 'That backup’s password protection is too demanding',

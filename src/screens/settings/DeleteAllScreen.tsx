@@ -19,7 +19,7 @@ export function DeleteAllScreen(): ReactElement {
         <RowGroup>
           <ListRow
             title="Make a backup first"
-            subtitle="It’s the only way to get your journal back."
+            subtitle="So you can restore it later"
             leading={<IconTile icon="archive" />}
             onPress={() => navigation.navigate('Backup')}
           />
