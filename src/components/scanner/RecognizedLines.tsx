@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/src/components/ui/Chip';
+import { Section } from '@/src/components/ui/Section';
+
+type Props = { texts: string[]; selectedText: string; onSelect: (text: string) => void };
+
+export function RecognizedLines({ texts, selectedText, onSelect }: Props): ReactElement {
+  return (
+    <Section title="Text on the label" description="Tap a line to use it as the name.">
+      <View role="radiogroup" aria-label="Text on the label" className="flex-row flex-wrap gap-2">
+        {texts.map((text) => (
+          <Chip
+            key={text}
+            role="radio"
+            label={text}
+            accessibilityLabel={`Use ${text} as the name`}
+            isSelected={text === selectedText}
+            onPress={() => onSelect(text)}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { StackScreen } from '@/src/components/ui/StackScreen';
+import { useAnnouncement } from '@/src/hooks/useScreenReader';
+import { useTheme } from '@/src/hooks/useTheme';
+
+import { ScanIntroduction } from './ScanIntroduction';
+
+const TITLE = 'Reading the label';
+
+export function ScanProgress(): ReactElement {
+  const { colors } = useTheme();
+  useAnnouncement(TITLE);
+  return (
+    <StackScreen title="Scan label" exitButton="close">
+      <ScanIntroduction title={TITLE} message="The photo stays on your phone." />
+      <ActivityIndicator size="large" aria-label={TITLE} color={colors.primary} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { STRAIN_WORD } from './nameVocabulary';
+import { isInSameColumn, type OcrLine, type Row } from './ocrLine';
+import { splitIntoRuns } from './splitIntoRuns';
+import {
+  hasDescriptor,
+  hasTypeMark,
+  isCompany,
+  isName,
+  isNonName,
+  splitPhrases,
+} from './splitNames';
+
+export type NameCandidate = {
+  name: string;
+  line: OcrLine;
+  /** The text of the next line, which often states the type or the form. */
+  nextText: string;
+  /** The number of sentences, such as warnings, on the lines before this one. */
+  precedingSentenceCount: number;
+};
+
+/** A name is printed near the top. The limit also bounds the comparisons between lines. */
+const MAX_LINE_COUNT = 60;
+const MIN_SENTENCE_LENGTH = 60;
+const MAX_WRAP_HEIGHT_RATIO = 1.3;
+const MAX_WRAP_GAP_RATIO = 1;
+
+const PRODUCT_KEY = /^(?:product|item|sample)(?: ?name)? ?:|^name ?:/i;
+const FIELD_KEY = /^[^:]{2,25}:(?!\d)/;
+const TRAILING_POTENCY = /\s(?:total\s?)?thc.{0,3}\d.*|\s\d{1,2}(?:\.\d{1,2})? ?% ?thc.*/i;
+const OPEN_TITLE = /\s-\s[A-Za-z' ]{1,40}$/;
+const TITLE_END = /^[A-Za-z' #\d]{1,30}\s-\s?\d/;
+const SENTENCE_CONTINUATION = /^[a-z]{2,} [a-z]+ [a-z]/;
+const CROSS = /\s[x×]\s/i;
+
+function isPlainName({ text }: OcrLine): boolean {
+  return isName(text) && !hasDescriptor(text) && !isCompany(text);
+}
+
+/** True if one title continues from `upper` to `lower`. */
+function isWrapped(upper: OcrLine, lower: OcrLine): boolean {
+  if (OPEN_TITLE.test(upper.text) && TITLE_END.test(lower.text)) return true;
+  if (!isPlainName(upper) || !isPlainName(lower)) return false;
+  const isShort = `${upper.text} ${lower.text}`.split(' ').length <= 4;
+  if (!isShort) return false;
+
+  const [first, second] = [upper.frame, lower.frame];
+  const isUpperStrain = STRAIN_WORD.test(upper.text);
+  const isLowerOneWord = !lower.text.includes(' ');
+  if (!first || !second) return isUpperStrain && isLowerOneWord && STRAIN_WORD.test(lower.text);
+
+  const minHeight = Math.min(first.height, second.height);
+  return (
+    (upper.text === upper.text.toUpperCase()) === (lower.text === lower.text.toUpperCase()) &&
+    Math.max(first.height, second.height) <= minHeight * MAX_WRAP_HEIGHT_RATIO &&
+    second.y - first.y - first.height <= minHeight * MAX_WRAP_GAP_RATIO &&
+    isInSameColumn(upper, lower) &&
+    (isUpperStrain || isLowerOneWord)
+  );
+}
+
+/** Drops the cells that are the value of a key in the cell before them, such as "Producer:". */
+function removeFieldValues(row: Row): Row {
+  return row.filter((_cell, index) => {
+    const previousText = row[index - 1]?.text ?? '';
+    return !previousText.endsWith(':') || PRODUCT_KEY.test(previousText);
+  });
+}
+
+function listNames(text: string): string[] {
+  const title = text.replace(PRODUCT_KEY, '').replace(TRAILING_POTENCY, '');
+  const phrases = splitPhrases(title);
+  if (FIELD_KEY.test(title) || CROSS.test(title) || SENTENCE_CONTINUATION.test(title)) return [];
+  // The rest of a sentence is no more a name than its keyword is.
+  if (isNonName(title) && !hasTypeMark(title) && !STRAIN_WORD.test(phrases[0] ?? '')) return [];
+  return phrases.filter((phrase) => isName(phrase) && !isCompany(phrase));
+}
+
+/** Returns, in reading order, every phrase that could be the name of a strain. */
+export function listNameCandidates(rows: Row[]): NameCandidate[] {
+  const cells = rows.flatMap(removeFieldValues).slice(0, MAX_LINE_COUNT);
+  const lines = splitIntoRuns(cells, isWrapped).map((run) => ({
+    text: run.map((cell) => cell.text).join(' '),
+    frame: run[0].frame,
+  }));
+  return lines.flatMap((line, index) =>
+    listNames(line.text).map((name) => ({
+      name,
+      line,
+      nextText: lines[index + 1]?.text ?? '',
+      precedingSentenceCount: lines
+        .slice(0, index)
+        .filter(({ text }) => text.length >= MIN_SENTENCE_LENGTH).length,
+    })),
+  );
+}

@@ -1,0 +1,83 @@
+import { getMedianHeight } from './deskewLines';
+import { findKeyedStrain } from './findKeyedStrain';
+import { listNameCandidates, type NameCandidate } from './listNameCandidates';
+import { CULTIVAR_WORD, STRAIN_WORD } from './nameVocabulary';
+import type { Row } from './ocrLine';
+import type { LabelContext } from './readLabelContext';
+import { listBrands, removeBrand } from './removeBrand';
+import { hasDescriptor, hasTypeMark } from './splitNames';
+
+const SCORES = {
+  strainWord: 3.5,
+  typeOnSameLine: 3,
+  descriptorOnSameLine: 2,
+  typeOnNextLine: 1.5,
+  descriptorOnNextLine: 0.5,
+  /** Per median line height above the median. */
+  relativeHeight: 2,
+  /** A label opens with its brand, unless the brand is printed elsewhere. */
+  firstWithoutBrand: -1.5,
+  ampersand: -1,
+  lowercase: -4,
+  /** Barcodes and symbols follow the warnings, and OCR reads them as large words. */
+  afterSentence: -3,
+  perPrecedingCandidate: -0.4,
+};
+/** "Brand Name (H) Flower 3.5g", the title that inventory systems print. */
+const INVENTORY_TITLE = /\([ishl1]?\) ?[a-z][a-z -]{2,24}\d/i;
+const MAX_RELATIVE_HEIGHT = 2.5;
+const MIN_SCORE = -1.6;
+
+function scoreCandidate({ name, line, nextText }: NameCandidate, medianHeight: number): number {
+  const relativeHeight = Math.min((line.frame?.height ?? 0) / medianHeight, MAX_RELATIVE_HEIGHT);
+  const features: [boolean, number][] = [
+    [STRAIN_WORD.test(name), SCORES.strainWord],
+    [hasTypeMark(line.text), SCORES.typeOnSameLine],
+    [!hasTypeMark(line.text) && hasDescriptor(line.text), SCORES.descriptorOnSameLine],
+    [hasTypeMark(nextText), SCORES.typeOnNextLine],
+    [hasDescriptor(nextText), SCORES.descriptorOnNextLine],
+    [name.includes('&'), SCORES.ampersand],
+    [name === name.toLowerCase(), SCORES.lowercase],
+    [line.frame !== undefined, (relativeHeight - 1) * SCORES.relativeHeight],
+  ];
+  return features.reduce((sum, [isPresent, score]) => (isPresent ? sum + score : sum), 0);
+}
+
+/** An inventory title opens with the brand, which is its first word if no other line names it. */
+function removeTitleBrand({ name, line }: NameCandidate): string {
+  const [firstWord = '', ...otherWords] = name.split(' ');
+  const hasBrand =
+    INVENTORY_TITLE.test(line.text) && line.text.includes(name) && !STRAIN_WORD.test(firstWord);
+  return hasBrand && otherWords.length > 0 ? otherWords.join(' ') : name;
+}
+
+/**
+ * Returns the strain: the value of a "Strain" key, or else the phrase that most resembles a name.
+ * The title of an edible or a topical is a flavor or a scent, so it needs a cultivar word to count.
+ */
+export function selectStrain(rows: Row[], { form }: LabelContext): string | null {
+  const keyedStrain = findKeyedStrain(rows);
+  if (keyedStrain || form === 'none') return keyedStrain;
+
+  const isFlavored = form === 'ingested' || form === 'topical';
+  const brands = listBrands(rows);
+  const medianHeight = getMedianHeight(rows.flat().flatMap((cell) => cell.frame ?? []));
+  const candidates = listNameCandidates(rows)
+    .map((candidate) => ({ ...candidate, name: removeBrand(candidate.name, brands) }))
+    .filter(({ name }) => name !== '' && (!isFlavored || CULTIVAR_WORD.test(name)));
+  const firstSentenceCount = candidates[0]?.precedingSentenceCount ?? 0;
+  const [best] = candidates
+    .map((candidate, index) => ({
+      candidate,
+      score:
+        scoreCandidate(candidate, medianHeight) +
+        index * SCORES.perPrecedingCandidate +
+        (candidate.precedingSentenceCount > firstSentenceCount ? SCORES.afterSentence : 0) +
+        (index === 0 && brands.length === 0 ? SCORES.firstWithoutBrand : 0),
+    }))
+    .sort((first, second) => second.score - first.score);
+
+  if (!best || best.score < MIN_SCORE) return null;
+  const isBrandMissing = brands.length === 0 && best.candidate === candidates[0];
+  return isBrandMissing ? removeTitleBrand(best.candidate) : best.candidate.name;
+}

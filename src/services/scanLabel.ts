@@ -1,0 +1,58 @@
+import type { OcrLine } from '@/src/lib/labels/ocrLine';
+
+import type { PhotoResult, PhotoSource } from './photos';
+import type { Services } from './services';
+
+export type ScanResult =
+  | { status: 'recognized'; lines: OcrLine[] }
+  | { status: 'cancelled' }
+  | { status: 'denied'; canAskAgain: boolean }
+  | { status: 'unavailable'; source: PhotoSource }
+  | { status: 'failed' };
+
+type ScanServices = Pick<Services, 'ocr' | 'photos'>;
+
+const RECOGNITION_TIMEOUT_MS = 30_000;
+
+function rejectAfterTimeout<Value>(promise: Promise<Value>): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`recognize timed out after ${RECOGNITION_TIMEOUT_MS} ms`)),
+      RECOGNITION_TIMEOUT_MS,
+    );
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+function removePhotoCopies({ photos }: ScanServices): void {
+  try {
+    photos.clearCache();
+  } catch {
+    // The next scan and the next launch try again, and the text that was read is still good.
+  }
+}
+
+/**
+ * Takes or picks a photo and recognizes its text. `onPhotoPicked` is called between the two.
+ * It never rejects, and every copy of the photo is removed before it resolves.
+ */
+export async function scanLabel(
+  services: ScanServices,
+  source: PhotoSource,
+  onPhotoPicked: () => void,
+): Promise<ScanResult> {
+  const { ocr, photos } = services;
+  let photoResult: PhotoResult | undefined;
+  try {
+    photoResult = await photos.requestPhoto(source);
+    if (photoResult.status !== 'picked') return photoResult;
+
+    onPhotoPicked();
+    const uri = await photos.preparePhoto(photoResult.photo);
+    return { status: 'recognized', lines: await rejectAfterTimeout(ocr.recognize(uri)) };
+  } catch {
+    return photoResult ? { status: 'failed' } : { status: 'unavailable', source };
+  } finally {
+    removePhotoCopies(services);
+  }
+}
