@@ -25,7 +25,7 @@ export function WorseOutcomeOffer({
       <Text role="heading" variant="heading" className="text-center">
         {TITLE}
       </Text>
-      <Text color="foregroundSecondary" className="text-center">
+      <Text color="foregroundSecondary" className="pb-1.5 text-center">
         Try something different, or call the {CRISIS_LINE.name}. {UNMONITORED_NOTE}
       </Text>
       <Button

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { CrisisHelpRow } from '@/src/components/coping/CrisisHelpRow';
 import { ToolCardGrid } from '@/src/components/coping/ToolCardGrid';
 import { ToolRow } from '@/src/components/coping/ToolRow';
 import { IconTile } from '@/src/components/ui/IconTile';
@@ -43,12 +44,7 @@ export function CopingTab(): ReactElement {
       </Section>
       <Section title="More support">
         <RowGroup>
-          <ListRow
-            title="Crisis help"
-            subtitle="Every way to reach a person"
-            leading={<IconTile icon="call" tone="danger" />}
-            onPress={() => navigation.navigate('CrisisHelp')}
-          />
+          <CrisisHelpRow />
           <ListRow
             title="Emergency card"
             subtitle="Tell others how to help you"
