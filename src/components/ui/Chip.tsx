@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useHaptics } from '@/src/hooks/useHaptics';
-
 import { Icon } from './Icon';
+import { OptionTouchable } from './OptionTouchable';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 type Props = {
   label: string;
@@ -22,16 +20,12 @@ export function Chip({
   onPress,
   accessibilityLabel,
 }: Props): ReactElement {
-  const playHaptic = useHaptics();
   return (
-    <Touchable
+    <OptionTouchable
       role={role}
       aria-label={accessibilityLabel ?? label}
-      aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => {
-        playHaptic('select');
-        onPress();
-      }}
+      isSelected={isSelected}
+      onPress={onPress}
       className={`min-h-11 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-[22px] border px-4 py-2 ${isSelected ? 'border-primary bg-primary-container' : 'border-border bg-surface'}`}
     >
       {isSelected && <Icon name="checkmark" size={16} color="onPrimaryContainer" />}
@@ -42,6 +36,6 @@ export function Chip({
       >
         {label}
       </Text>
-    </Touchable>
+    </OptionTouchable>
   );
 }

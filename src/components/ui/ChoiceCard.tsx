@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useHaptics } from '@/src/hooks/useHaptics';
-
 import { Icon } from './Icon';
+import { OptionTouchable } from './OptionTouchable';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 type Props = {
   title: string;
@@ -23,17 +21,12 @@ export function ChoiceCard({
   isSelected,
   onPress,
 }: Props): ReactElement {
-  const playHaptic = useHaptics();
   return (
-    <Touchable
-      role="radio"
+    <OptionTouchable
       aria-label={description ? `${title}, ${description}` : title}
-      aria-checked={isSelected}
-      onPress={() => {
-        playHaptic('select');
-        onPress();
-      }}
-      className={`min-h-14 flex-row items-center gap-3 rounded-card border px-3.5 py-2.5 ${isSelected ? 'border-primary bg-primary-container' : 'border-border bg-surface'}`}
+      isSelected={isSelected}
+      onPress={onPress}
+      className={`min-h-14 flex-row items-center gap-2 rounded-card border px-2.5 py-2.5 min-[360px]:gap-3 min-[360px]:px-3.5 ${isSelected ? 'border-primary bg-primary-container' : 'border-border bg-surface'}`}
     >
       {leading}
       <View className="flex-1">
@@ -51,6 +44,6 @@ export function ChoiceCard({
         size={26}
         color={isSelected ? 'primary' : 'outline'}
       />
-    </Touchable>
+    </OptionTouchable>
   );
 }

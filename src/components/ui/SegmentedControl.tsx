@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useHaptics } from '@/src/hooks/useHaptics';
-
+import { OptionTouchable } from './OptionTouchable';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 type Props<Value> = {
   label: string;
@@ -20,7 +18,6 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
-  const playHaptic = useHaptics();
   return (
     <View
       role="radiogroup"
@@ -30,15 +27,11 @@ export function SegmentedControl<Value>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <OptionTouchable
             key={option.label}
-            role="radio"
             aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => {
-              playHaptic('select');
-              onChange(option.value);
-            }}
+            isSelected={isSelected}
+            onPress={() => onChange(option.value)}
             className={`min-h-12 min-w-14 max-w-full grow items-center justify-center rounded-[12px] border px-1.5 ${isSelected ? 'border-outline bg-surface' : 'border-transparent bg-transparent'}`}
           >
             <Text
@@ -48,7 +41,7 @@ export function SegmentedControl<Value>({
             >
               {option.label}
             </Text>
-          </Touchable>
+          </OptionTouchable>
         );
       })}
     </View>

@@ -1,0 +1,32 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useHaptics } from '@/src/hooks/useHaptics';
+
+import { Touchable } from './Touchable';
+
+type Props = Omit<ComponentProps<typeof Touchable>, 'role' | 'onPress'> & {
+  role?: 'radio' | 'checkbox' | 'button';
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+/** The base of every selectable option: it exposes `isSelected` and plays the selection haptic. */
+export function OptionTouchable({
+  role = 'radio',
+  isSelected,
+  onPress,
+  ...props
+}: Props): ReactElement {
+  const playHaptic = useHaptics();
+  return (
+    <Touchable
+      {...props}
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => {
+        playHaptic('select');
+        onPress();
+      }}
+    />
+  );
+}
