@@ -24,3 +24,13 @@ test('a check-in answered with double taps appears on Home and in History', asyn
   await expect(getRadio(/today, severity 6 of 16/)).toBeChecked();
   await expect(getButton(/Mood low · Slept 5\.5 hours\s+Crowds/)).toBeVisible();
 });
+
+test('a double tap that closes a dialog does not press Next beneath it', async ({ page }) => {
+  await openApp(page, '/check-in?scenario=empty');
+  await page.getByRole('button', { name: /^Call the/ }).click();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).dblclick({ delay: 60 });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Pick the closest answer to go on.')).toBeHidden();
+});

@@ -13,7 +13,13 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
     <>
       <Layer isCovered={dialog !== null}>{children}</Layer>
       {dialog && (
-        <Dialog title={dialog.title} message={dialog.message} onDismiss={() => closeDialog(null)}>
+        // The key restarts the double-tap guard when one dialog replaces another.
+        <Dialog
+          key={dialog.title}
+          title={dialog.title}
+          message={dialog.message}
+          onDismiss={() => closeDialog(null)}
+        >
           {dialog.content}
           {dialog.actions.map(({ id, label, variant }) => (
             <Button key={id} label={label} variant={variant} onPress={() => closeDialog(id)} />

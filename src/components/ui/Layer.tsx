@@ -1,10 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { TouchShield } from './TouchShield';
 
 type Props = { isCovered: boolean; children: ReactNode };
 
-/** Keeps `children` mounted beneath an overlay, hidden from screen readers and touches. */
+/**
+ * Keeps `children` mounted beneath an overlay, hidden from screen readers and touches. The second
+ * tap of a double tap that closes the overlay does not reach them.
+ */
 export function Layer({ isCovered, children }: Props): ReactElement {
+  const [wasCovered, setWasCovered] = useState(false);
+  if (isCovered && !wasCovered) setWasCovered(true);
+
   return (
     <View
       aria-hidden={isCovered}
@@ -13,6 +21,7 @@ export function Layer({ isCovered, children }: Props): ReactElement {
       className={`flex-1 ${isCovered ? 'pointer-events-none' : 'pointer-events-auto'}`}
     >
       {children}
+      {wasCovered && !isCovered && <TouchShield />}
     </View>
   );
 }
