@@ -26,6 +26,13 @@ async function openTextComposer(phoneNumber: string, message: string): Promise<v
   await Sms.sendSMSAsync(phoneNumber, message);
 }
 
+async function openBrowser(url: string): Promise<void> {
+  const { type } = await WebBrowser.openBrowserAsync(url);
+  // iOS resolves with `locked`, and shows nothing, while an earlier request has not been presented.
+  if (type === WebBrowser.WebBrowserResultType.LOCKED)
+    throw new Error('expo-web-browser is locked');
+}
+
 // `canOpenURL` is never consulted: it can be false on an Android phone that places calls.
 export const deviceCrisisLinks: CrisisLinks = {
   openDialer: (phoneNumber) => tryOpen(() => Linking.openURL(`tel:${phoneNumber}`)),
@@ -33,5 +40,5 @@ export const deviceCrisisLinks: CrisisLinks = {
     tryOpen(() =>
       openTextComposer(phoneNumber, message).catch(() => Linking.openURL(`sms:${phoneNumber}`)),
     ),
-  openChat: (url) => tryOpen(() => WebBrowser.openBrowserAsync(url)),
+  openChat: (url) => tryOpen(() => openBrowser(url)),
 };

@@ -6,7 +6,10 @@ import { deviceCrisisLinks } from '@/src/services/crisisLinks';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), canOpenURL: async () => false }));
 jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: jest.fn(),
+  WebBrowserResultType: { LOCKED: 'locked' },
+}));
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -55,6 +58,12 @@ test('treats the iOS browser result "cancel" as opened', async () => {
   WebBrowser.openBrowserAsync.mockResolvedValue({ type: 'cancel' });
 
   expect(await deviceCrisisLinks.openChat('https://example.test/')).toBe('opened');
+});
+
+test('reports chat as unavailable when the iOS browser is locked', async () => {
+  WebBrowser.openBrowserAsync.mockResolvedValue({ type: 'locked' });
+
+  expect(await deviceCrisisLinks.openChat('https://example.test/')).toBe('unavailable');
 });
 
 test('reports chat as unavailable without a browser', async () => {

@@ -6,6 +6,7 @@ import { Dialog } from '@/src/components/ui/Dialog';
 import { Text, type TextVariant } from '@/src/components/ui/Text';
 import { CRISIS_LINE } from '@/src/constants/crisisLine';
 import { useCrisisAction } from '@/src/hooks/useCrisisAction';
+import { spellOutDigits } from '@/src/lib/crisisHelp/spellOutDigits';
 import { hideCrisisFallback, type CrisisAction } from '@/src/stores/crisisFallbackStore';
 
 type FallbackContent = {
@@ -27,7 +28,7 @@ function getFallbackContent(action: CrisisAction): FallbackContent {
         address: isCrisisLine ? CRISIS_LINE.callInstruction : action.phoneNumber,
         spokenAddress: isCrisisLine
           ? CRISIS_LINE.spokenCallInstruction
-          : [...action.phoneNumber].join(' '),
+          : spellOutDigits(action.phoneNumber),
         addressVariant: 'heading',
       };
     }
@@ -50,13 +51,18 @@ function getFallbackContent(action: CrisisAction): FallbackContent {
   }
 }
 
+/** The address precedes the message, so that it is visible without scrolling at 200% text. */
 export function CrisisFallbackDialog({ action }: { action: CrisisAction }): ReactElement {
   const runCrisisAction = useCrisisAction();
   const { title, message, address, spokenAddress, addressVariant } = getFallbackContent(action);
 
   return (
-    <Dialog title={title} message={message} onDismiss={hideCrisisFallback}>
-      <View className="mb-2 rounded-card bg-danger-container p-4">
+    <Dialog
+      title={title}
+      spokenMessage={`${spokenAddress}. ${message}`}
+      onDismiss={hideCrisisFallback}
+    >
+      <View className="rounded-card bg-danger-container p-4">
         <Text
           selectable
           aria-label={spokenAddress}
@@ -67,6 +73,9 @@ export function CrisisFallbackDialog({ action }: { action: CrisisAction }): Reac
           {address}
         </Text>
       </View>
+      <Text color="foregroundSecondary" className="pb-2 pt-1">
+        {message}
+      </Text>
       <Button label="Try again" onPress={() => runCrisisAction(action)} />
       <Button label="Close" variant="plain" onPress={hideCrisisFallback} />
     </Dialog>

@@ -11,13 +11,26 @@ import { Text } from './Text';
 
 const CONTAINER_STYLE = { flex: 1 };
 
-type Props = { title: string; message?: string; onDismiss: () => void; children: ReactNode };
+type Props = {
+  title: string;
+  message?: string;
+  /** Announced after `title`. Defaults to `message`. */
+  spokenMessage?: string;
+  onDismiss: () => void;
+  children: ReactNode;
+};
 
 /** A sheet at the bottom of its parent. Screens open one through `showDialog`. */
-export function Dialog({ title, message, onDismiss, children }: Props): ReactElement {
+export function Dialog({
+  title,
+  message,
+  spokenMessage = message,
+  onDismiss,
+  children,
+}: Props): ReactElement {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const isGuarding = useDoubleTapGuard();
-  useAnnouncement(message ? `${title} ${message}` : title);
+  useAnnouncement(spokenMessage ? `${title} ${spokenMessage}` : title);
 
   return (
     <Overlay label={title} onBack={onDismiss}>

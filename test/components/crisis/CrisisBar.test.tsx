@@ -29,6 +29,23 @@ test.each([
   expect(screen.getByText(address)).toBeOnTheScreen();
 });
 
+test('a double tap on Text opens one composer', async () => {
+  const { user, services } = await renderApp();
+
+  await user.press(getButton(/^Text the/));
+  await user.press(getButton(/^Text the/));
+
+  expect(services.crisisLinks.requestedUrls).toEqual(['sms:838255']);
+});
+
+test('the fallback announces the number', async () => {
+  const { user, services } = await renderApp({ fakeOptions: { crisis: 'unavailable' } });
+
+  await user.press(getButton(/^Text the/));
+
+  expect(services.screenReader.announcements.at(-1)).toContain('8 3 8 2 5 5');
+});
+
 test('Try again repeats the call', async () => {
   const { user, services } = await renderApp({ fakeOptions: { crisis: 'unavailable' } });
   await user.press(getButton(/^Call the/));
