@@ -16,9 +16,9 @@ export function NoticeArea(): ReactElement | null {
   if (!hasWriteFailure && !hasQuarantinedKeys && !isSupportOffered) return null;
 
   return (
-    <View className="max-h-[45%]">
-      <ScrollView tabIndex={0}>
-        <ContentColumn className="gap-2 pb-1 pt-3">
+    <View className="max-h-[45%] border-b border-border">
+      <ScrollView tabIndex={0} persistentScrollbar>
+        <ContentColumn className="gap-2 py-2">
           {isSupportOffered && <SupportOffer />}
           {hasWriteFailure && (
             <Notice
