@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { TRANSITION_DURATION_MS } from '@/src/constants/theme';
-import { getInitialStepIndex } from '@/src/lib/checkIns/checkInSteps';
+import { clampStepIndex, getInitialStepIndex } from '@/src/lib/checkIns/checkInSteps';
 import { saveDraftStep, useCheckIn } from '@/src/stores/checkInStore';
-import { REVIEW_STEP_INDEX } from '@/src/types/checkIn';
+import { EMPTY_ANSWERS, REVIEW_STEP_INDEX } from '@/src/types/checkIn';
 
 import { useIsScreenReaderEnabled } from './useScreenReader';
 
@@ -29,6 +29,10 @@ export function useCheckInSteps(date: string): CheckInSteps {
   const checkIn = useCheckIn(date);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const [state, setState] = useState<StepState>({ stepIndex: getInitialStepIndex(checkIn) });
+
+  // A screen above this one can delete the check-in. Review must not complete it with no ratings.
+  const maxStepIndex = clampStepIndex(checkIn ?? EMPTY_ANSWERS, REVIEW_STEP_INDEX);
+  if (state.stepIndex > maxStepIndex) setState({ stepIndex: maxStepIndex });
 
   const { stepIndex, returnsToReview = false, isAdvancing = false } = state;
   const nextStepIndex = returnsToReview ? REVIEW_STEP_INDEX : stepIndex + 1;

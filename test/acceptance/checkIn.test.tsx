@@ -11,7 +11,7 @@ import {
   waitForStep,
 } from '@/test/support/checkInFlow';
 import { createCheckIn, NOW, TODAY } from '@/test/support/factories';
-import { getButton } from '@/test/support/queries';
+import { getButton, pressDialogButton } from '@/test/support/queries';
 import {
   advanceTime,
   openLink,
@@ -80,6 +80,14 @@ describe('drafts', () => {
     await pressStepButton(user, 'Resume check-in');
 
     expect(screen.getByLabelText(/^In your own words/)).toHaveDisplayValue('Fireworks');
+  });
+
+  test('a failed write is not called saved', async () => {
+    const { user } = await startCheckIn({ fakeOptions: { storage: 'write-error' } });
+
+    await rateClusters(user, [2]);
+
+    expect(screen.queryByText('Saved as you go')).not.toBeOnTheScreen();
   });
 
   test('closing without an answer stores no draft', async () => {
@@ -214,6 +222,14 @@ describe('sleep and triggers', () => {
     expect(getButton(name)).toBeDisabled();
   });
 
+  test('a half-hour adjustment is announced', async () => {
+    const { user, services } = await resumeDraft({ step: SLEEP_STEP, sleepHours: 6 });
+
+    await user.press(getButton('Half an hour more'));
+
+    expect(services.screenReader.announcements.at(-1)).toBe('6.5 hours');
+  });
+
   test('Had nightmares is stored', async () => {
     const { user } = await resumeDraft({ step: SLEEP_STEP });
 
@@ -266,6 +282,17 @@ describe('editing', () => {
     await rateClusters(user, [3]);
 
     expect(checkInStore.getData()).toMatchObject([{ date: TODAY, intrusion: 3 }]);
+  });
+
+  test('a check-in that is deleted while open returns to the first step', async () => {
+    const { user } = await editCheckIn();
+    await openLink('/history');
+    await user.press(getButton('Delete check-in'));
+    await pressDialogButton(user, 'Delete');
+
+    await user.press(getButton('Back'));
+
+    expectStep(1);
   });
 
   test('Finish leads to Home when a link opened the check-in from another tab', async () => {

@@ -9,6 +9,7 @@ import { StepProgress } from '@/src/components/ui/StepProgress';
 import { Text } from '@/src/components/ui/Text';
 import type { CheckInSteps } from '@/src/hooks/useCheckInSteps';
 import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
+import { useStorageStatusStore } from '@/src/stores/storageStatusStore';
 import { CHECK_IN_STEP_IDS } from '@/src/types/checkIn';
 
 type Props = {
@@ -22,6 +23,7 @@ type Props = {
 /** Key it by step: each mount starts scrolled to the top and ignores a double tap's second tap. */
 export function StepLayout({ title, steps, onClose, footer, children }: Props): ReactElement {
   const isGuarding = useDoubleTapGuard();
+  const hasWriteFailure = useStorageStatusStore((state) => state.hasWriteFailure);
   const guardProps = {
     // A flattened view would move its native children when the guard ends.
     collapsable: false,
@@ -52,7 +54,7 @@ export function StepLayout({ title, steps, onClose, footer, children }: Props): 
     >
       <View {...guardProps}>{children}</View>
       <Text variant="caption" color="foregroundMuted" className="mt-auto text-center">
-        Saved as you go
+        {hasWriteFailure ? 'Not saved yet' : 'Saved as you go'}
       </Text>
     </ScreenLayout>
   );

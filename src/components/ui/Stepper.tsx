@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+
+import { useAnnouncement } from '@/src/hooks/useScreenReader';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -20,6 +22,15 @@ export function Stepper({
   onDecrease,
   onIncrease,
 }: Props): ReactElement {
+  // `aria-live` has no effect on iOS. The initial value would interrupt the screen's announcement.
+  const [wasPressed, setWasPressed] = useState(false);
+  useAnnouncement(wasPressed ? valueText : null);
+
+  function changeValue(onChange: (() => void) | undefined): void {
+    setWasPressed(true);
+    onChange?.();
+  }
+
   return (
     <View className="flex-row items-center gap-3">
       <IconButton
@@ -27,9 +38,9 @@ export function Stepper({
         variant="tile"
         label={decreaseLabel}
         isDisabled={!onDecrease}
-        onPress={() => onDecrease?.()}
+        onPress={() => changeValue(onDecrease)}
       />
-      <Text variant="section" aria-live="polite" className="flex-1 text-center">
+      <Text variant="section" className="flex-1 text-center">
         {valueText}
       </Text>
       <IconButton
@@ -37,7 +48,7 @@ export function Stepper({
         variant="tile"
         label={increaseLabel}
         isDisabled={!onIncrease}
-        onPress={() => onIncrease?.()}
+        onPress={() => changeValue(onIncrease)}
       />
     </View>
   );

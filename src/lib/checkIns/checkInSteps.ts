@@ -22,10 +22,15 @@ export function canAdvanceFromStep(answers: CheckInAnswers, stepIndex: number): 
   return clusterId === undefined || answers[clusterId] !== null;
 }
 
+/** Returns `stepIndex`, or the step of the first unrated cluster if that is earlier. */
+export function clampStepIndex(answers: CheckInAnswers, stepIndex: number): number {
+  const unratedIndex = CLUSTER_IDS.findIndex((clusterId) => answers[clusterId] === null);
+  return unratedIndex === -1 ? stepIndex : Math.min(stepIndex, unratedIndex);
+}
+
 /** Returns the step at which `checkIn` opens. It is never past an unrated cluster. */
 export function getInitialStepIndex(checkIn: CheckIn | undefined): number {
   if (!checkIn) return 0;
   if (checkIn.status === 'complete') return REVIEW_STEP_INDEX;
-  const unratedIndex = CLUSTER_IDS.findIndex((clusterId) => checkIn[clusterId] === null);
-  return unratedIndex === -1 ? checkIn.step : Math.min(checkIn.step, unratedIndex);
+  return clampStepIndex(checkIn, checkIn.step);
 }
