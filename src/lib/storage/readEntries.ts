@@ -18,6 +18,7 @@ export type ReadResult = {
 /**
  * Reads every key outside the quarantine and, if all reads succeed, copies corrupt values into it.
  * A failed read is never retried: on iOS the retry would return null for data that still exists.
+ * `isValidEntry` receives undefined as the `data` of a value without a valid envelope.
  */
 export async function readEntries(
   storage: KeyValueStorage,
@@ -36,10 +37,10 @@ export async function readEntries(
     const value = await storage.getItem(key);
     if (value === null) return;
     const result = decodeEnvelope(value);
+    const data = result.status === 'valid' ? result.data : undefined;
     if (result.status === 'newerFormat') newerKeys.push(key);
-    else if (result.status === 'valid' && isValidEntry(key, result.data)) {
-      entries.set(key, result.data);
-    } else corruptValueByKey.set(key, value);
+    else if (isValidEntry(key, data)) entries.set(key, data);
+    else corruptValueByKey.set(key, value);
   }
 
   async function resolveStatus(): Promise<ReadStatus> {

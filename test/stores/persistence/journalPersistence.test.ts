@@ -57,6 +57,15 @@ describe('loading', () => {
     expect(getJournal().sessions).toHaveLength(20_000);
   });
 
+  test('does not quarantine a key that belongs to no store', async () => {
+    const storage = createStorage();
+    storage.values.set('libraryCache', 'not JSON');
+
+    await openJournal(storage);
+
+    expect(storage.values.get('libraryCache')).toBe('not JSON');
+  });
+
   test('keeps a coping run that was logged before the load finished', async () => {
     const storage = createStorage({ copingRuns: [createCopingRun({ id: 'stored' })] });
 
