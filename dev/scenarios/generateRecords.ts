@@ -85,7 +85,7 @@ export function generateSession(
     effectIds: CONDITIONS.filter(({ id }) => conditionIds.includes(id))
       .flatMap(({ effectIds }) => effectIds.slice(0, 2))
       .filter(() => random.getBoolean(helped / 3.5)),
-    sideEffectIds: sample.sideEffectIds.filter(() => random.getBoolean(0.15)),
+    sideEffectIds: sample.sideEffectIds.filter(() => random.getBoolean(0.25)),
     helped: random.getBoolean(0.04) ? null : helped,
     notes: random.getBoolean(0.08) ? random.pickItem(SESSION_NOTES) : '',
     scanned: false,
