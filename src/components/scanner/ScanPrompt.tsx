@@ -43,7 +43,13 @@ export function ScanPrompt({ state, onScan, onReview, onEnterManually }: Props):
     <SubScreen
       title="Scan label"
       exitButton="close"
-      footer={isCameraBlocked ? <Button label="Open system settings" icon="settings" onPress={openSystemSettings} /> : <Button label="Take a photo" icon="camera" onPress={() => onScan('camera')} />}
+      footer={
+        isCameraBlocked ? (
+          <Button label="Open system settings" icon="settings" onPress={openSystemSettings} />
+        ) : (
+          <Button label="Take a photo" icon="camera" onPress={() => onScan('camera')} />
+        )
+      }
     >
       {isCancelled && <Notice message={CANCELLED_MESSAGE} />}
       {problem ? (

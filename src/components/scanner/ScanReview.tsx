@@ -86,7 +86,13 @@ export function ScanReview({ review, onConfirm, onRescan }: Props): ReactElement
       title="Review scan"
       exitButton="close"
       scrollRef={scrollRef}
-      action={<IconButton icon="camera-outline" label="Scan again" onPress={() => leaveReview(onRescan)} />}
+      action={
+        <IconButton
+          icon="camera-outline"
+          label="Scan again"
+          onPress={() => leaveReview(onRescan)}
+        />
+      }
       footer={<Button label="Confirm" onPress={submitForm} />}
     >
       <View ref={contentRef} className="gap-3">

@@ -15,8 +15,8 @@ export type NameCandidate = {
   line: OcrLine;
   /** The text of the next line, which often states the type or the form. */
   nextText: string;
-  /** The number of sentences, such as warnings, on the lines before this one. */
-  precedingSentenceCount: number;
+  /** The number of potency lines and sentences, such as warnings, before this line. */
+  precedingDetailCount: number;
 };
 
 /** A name is printed near the top. The limit also bounds the comparisons between lines. */
@@ -31,7 +31,12 @@ const TRAILING_POTENCY = /\s(?:total\s?)?thc.{0,3}\d.*|\s\d{1,2}(?:\.\d{1,2})? ?
 const OPEN_TITLE = /\s-\s[A-Za-z' ]{1,40}$/;
 const TITLE_END = /^[A-Za-z' #\d]{1,30}\s-\s?\d/;
 const SENTENCE_CONTINUATION = /^[a-z]{2,} [a-z]+ [a-z]/;
+const POTENCY = /thc.{0,12}\d|\d.{0,12}thc/i;
 const CROSS = /\s[x×]\s/i;
+
+function isDetailLine({ text }: OcrLine): boolean {
+  return text.length >= MIN_SENTENCE_LENGTH || POTENCY.test(text);
+}
 
 function isPlainName({ text }: OcrLine): boolean {
   return isName(text) && !hasDescriptor(text) && !isCompany(text);
@@ -88,9 +93,7 @@ export function listNameCandidates(rows: Row[]): NameCandidate[] {
       name,
       line,
       nextText: lines[index + 1]?.text ?? '',
-      precedingSentenceCount: lines
-        .slice(0, index)
-        .filter(({ text }) => text.length >= MIN_SENTENCE_LENGTH).length,
+      precedingDetailCount: lines.slice(0, index).filter(isDetailLine).length,
     })),
   );
 }

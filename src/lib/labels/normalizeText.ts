@@ -15,6 +15,7 @@ const DIGIT_BY_LETTER: Record<string, string> = { o: '0', l: '1', i: '1', s: '5'
 const REPAIRS = {
   total: [/(?<![a-z])(?:[t7][o0a][tl1if][ao4][l1i|!\]]|t[o0]ta(?![a-z])|tot\.|ttl\b)/g, 'total'],
   thc: [/(?<![a-z\d.])(?:t ?h ?c|t\.h\.c\.?|[1i7]hc|t[mn]c|th[g€(])(?=a?(?![a-z]))/g, 'thc'],
+  thcAsWord: [/(?<=total ?)the(?![a-z])|\bthe(?=a?:? ?\d{1,2}\.\d{1,3} ?%)/g, 'thc'],
   cbd: [/(?<![a-z])(?:[cg€] ?[b8r] ?d|c[b8][o0p])(?=a?(?![a-z]))/g, 'cbd'],
   milligram: [/(?<=[\d ])(?:rng|m[qj9]|mgs)(?![a-z\d])/g, 'mg'],
   perGram: [/mg ?[/l1i|] ?(?:gram|gm|[gq9])(?![a-z\d])/g, 'mg/g'],

@@ -17,6 +17,7 @@ type ReadAnalyte = (analyte: Analyte) => Reading;
 /** Only an extract, which is this potent, has more terpenes than flower can. */
 const MIN_EXTRACT_PCT = 35;
 const MAX_FLOWER_TERPENES_PCT = 8;
+const MIN_SMOKABLE_PCT = 2;
 /** Two prints of one amount may differ by rounding. */
 const ROUNDING_TOLERANCE = 0.051;
 
@@ -104,11 +105,20 @@ function resolveCbd(readAnalyte: ReadAnalyte): number | null {
   });
 }
 
+/** A trace of THC and of CBD, with no printed total, means that the THCA row was not recognized. */
+function isAcidRowLost(readPercent: ReadAnalyte, { form }: LabelContext): boolean {
+  const sumPct = (resolveThc(readPercent) ?? 0) + (resolveCbd(readPercent) ?? 0);
+  const isSmokable = form === 'inhaled' || form === 'unknown';
+  return isSmokable && sumPct < MIN_SMOKABLE_PCT && readPercent('thcTotal') === undefined;
+}
+
 /** Returns the five amounts of a product. Each is null or within the limits of `productSchema`. */
 export function resolvePotency(measurements: Measurement[], context: LabelContext): Potency {
   const readPercent = createPercentReader(measurements, context);
   const readServing = createServingReader(context.form === 'ingested' ? measurements : [], context);
-  const thcPct = limitAmount(resolveThc(readPercent), MAX_CANNABINOID_PCT);
+  const thcPct = isAcidRowLost(readPercent, context)
+    ? null
+    : limitAmount(resolveThc(readPercent), MAX_CANNABINOID_PCT);
   const cbdPct = limitAmount(resolveCbd(readPercent), MAX_CANNABINOID_PCT);
   const sumPct = (thcPct ?? 0) + (cbdPct ?? 0);
   const isSumValid = sumPct <= MAX_CANNABINOID_PCT;

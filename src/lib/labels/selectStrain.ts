@@ -19,8 +19,8 @@ const SCORES = {
   firstWithoutBrand: -1.5,
   ampersand: -1,
   lowercase: -4,
-  /** Barcodes and symbols follow the warnings, and OCR reads them as large words. */
-  afterSentence: -3,
+  /** Slogans follow the details, and so do barcodes, which OCR reads as large words. */
+  afterDetails: -2.5,
   perPrecedingCandidate: -0.4,
 };
 /** "Brand Name (H) Flower 3.5g", the title that inventory systems print. */
@@ -28,7 +28,7 @@ const INVENTORY_TITLE = /\([ishl1]?\) ?[a-z][a-z -]{2,24}\d/i;
 const MAX_RELATIVE_HEIGHT = 2.5;
 const MIN_SCORE = -1.6;
 
-function scoreCandidate({ name, line, nextText }: NameCandidate, medianHeight: number): number {
+function scoreText({ name, line, nextText }: NameCandidate, medianHeight: number): number {
   const relativeHeight = Math.min((line.frame?.height ?? 0) / medianHeight, MAX_RELATIVE_HEIGHT);
   const features: [boolean, number][] = [
     [STRAIN_WORD.test(name), SCORES.strainWord],
@@ -41,6 +41,13 @@ function scoreCandidate({ name, line, nextText }: NameCandidate, medianHeight: n
     [line.frame !== undefined, (relativeHeight - 1) * SCORES.relativeHeight],
   ];
   return features.reduce((sum, [isPresent, score]) => (isPresent ? sum + score : sum), 0);
+}
+
+function scorePosition(candidates: NameCandidate[], index: number, hasBrand: boolean): number {
+  if (index === 0) return hasBrand ? 0 : SCORES.firstWithoutBrand;
+  const isAfterDetails =
+    candidates[index]?.precedingDetailCount !== candidates[0]?.precedingDetailCount;
+  return index * SCORES.perPrecedingCandidate + (isAfterDetails ? SCORES.afterDetails : 0);
 }
 
 /** An inventory title opens with the brand, which is its first word if no other line names it. */
@@ -65,15 +72,11 @@ export function selectStrain(rows: Row[], { form }: LabelContext): string | null
   const candidates = listNameCandidates(rows)
     .map((candidate) => ({ ...candidate, name: removeBrand(candidate.name, brands) }))
     .filter(({ name }) => name !== '' && (!isFlavored || CULTIVAR_WORD.test(name)));
-  const firstSentenceCount = candidates[0]?.precedingSentenceCount ?? 0;
   const [best] = candidates
     .map((candidate, index) => ({
       candidate,
       score:
-        scoreCandidate(candidate, medianHeight) +
-        index * SCORES.perPrecedingCandidate +
-        (candidate.precedingSentenceCount > firstSentenceCount ? SCORES.afterSentence : 0) +
-        (index === 0 && brands.length === 0 ? SCORES.firstWithoutBrand : 0),
+        scoreText(candidate, medianHeight) + scorePosition(candidates, index, brands.length > 0),
     }))
     .sort((first, second) => second.score - first.score);
 

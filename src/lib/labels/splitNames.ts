@@ -16,13 +16,13 @@ const QUANTITY =
   /(?:\d{1,2} ?x ?)?(?<![a-z\d#])(?:\d{0,4}[.,/])?\d{1,4} ?(?:g|gr|grams?|mg|ml|oz|pk|ct|pack|count)(?![a-z])|\b\d{1,2}[.,]\d ?9?$|\b\d{1,2}:\d{1,2}\b/gi;
 const FORM = new RegExp(FORM_WORD.source, 'gi');
 const SEPARATOR = /\s-+\s?|-+\s|[|•·*()[\]{}_~]|\s\/\s|\s(?=by\s)/i;
-const EDGE_PUNCTUATION = /^[^A-Za-zÀ-ÿ\d]{1,20}|[^A-Za-zÀ-ÿ\d]{1,20}$/g;
+const EDGE_PUNCTUATION = /^[^A-Za-zÀ-ÿ\d]+|(?<=[A-Za-zÀ-ÿ\d])[^A-Za-zÀ-ÿ\d]+$/g;
 const NAME_CHARACTERS = /^[A-Za-zÀ-ÿ\d '#&.+!-]+$/;
 const IDENTIFIER = /\d{5}|\d{2}[-./]\d{2}|\d\.\d|[a-z]\d{2,}-\d|\d[a-z]+\d/i;
 const PRONOUNCEABLE_OR_CODE =
   /[aeiouy][a-z]{2}|[a-z][aeiouy][a-z]|[a-z]{2}[aeiouy]|^[A-Z]{2,4}[ #-]{0,2}\d|^[A-Z]{3,4}$/i;
 /** What OCR makes of a barcode. */
-const BARCODE_NOISE = /^[ilmnhuwvt1 ]+$|^(?!.*\bog\b)(?:[a-z]{1,3} )+[a-z]{1,2}$/i;
+const BARCODE_NOISE = /^[ilmnhuwvt1 ]+$|^(?:[a-z]{1,3} )+[a-z]{1,2}$/i;
 const GLUED_KEYWORD = /(cannabis|marijuana|flower|hybrid|indica|sativa|premium|warning)/gi;
 
 const NAME_REPAIRS = {
@@ -72,7 +72,7 @@ function hasNameShape(phrase: string): boolean {
     NAME_CHARACTERS.test(phrase) &&
     PRONOUNCEABLE_OR_CODE.test(phrase) &&
     !IDENTIFIER.test(phrase) &&
-    !BARCODE_NOISE.test(phrase)
+    (STRAIN_WORD.test(phrase) || !BARCODE_NOISE.test(phrase))
   );
 }
 

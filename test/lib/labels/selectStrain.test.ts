@@ -1,0 +1,65 @@
+import { groupRows } from '@/src/lib/labels/groupRows';
+import { readProductType } from '@/src/lib/labels/readProductType';
+import { selectStrain } from '@/src/lib/labels/selectStrain';
+import { createFramedLine, createRows } from '@/test/support/labelLines';
+
+describe('selectStrain', () => {
+  test.each([
+    [['Fernway', 'Strain: Night Owl Batch: 7731']],
+    [['Cultivar', 'Night Owl', 'Fernway']],
+    [['Fernway', 'Night Owl', 'Indica']],
+    [['Night Owl', 'Fernway Farms']],
+    [['Fernway - Night Owl - 7g']],
+    [['Fernway - Night', 'Owl - 7g']],
+    [['Fernway', 'Whole Flower 3.5g - Night Owl (Indica)']],
+    [['Fernway Night Owl (I) Flower 3.5g']],
+    [['Fernway Hill Night Owl Pre-Roll', 'Fernwav Hill LLC']],
+    [['Fernway', 'NightOwl', 'Lineage: Sour Kush x Lemon Haze']],
+    [['Night Owl', 'Keep out of reach of children', 'IHIMN']],
+  ])('finds the name in %j', (texts) => {
+    expect(selectStrain(createRows(...texts), { form: 'inhaled' })).toBe('Night Owl');
+  });
+
+  test.each(['RS-11', 'Project #4', "Devil's Fruit"])('keeps every character of %j', (name) => {
+    expect(selectStrain(createRows('Fernway', name, 'Hybrid'), { form: 'inhaled' })).toBe(name);
+  });
+
+  test('prefers the larger of two names', () => {
+    const rows = groupRows([
+      createFramedLine('Night Owl', 0, 0, 48),
+      createFramedLine('Fernway', 0, 60),
+      createFramedLine('THC 20%', 0, 90),
+    ]);
+
+    expect(selectStrain(rows, { form: 'inhaled' })).toBe('Night Owl');
+  });
+
+  test('joins a title that wraps at one size', () => {
+    const rows = groupRows([
+      createFramedLine('NIGHT', 0, 0, 48),
+      createFramedLine('OWL', 0, 60, 48),
+    ]);
+
+    expect(selectStrain(rows, { form: 'inhaled' })).toBe('NIGHT OWL');
+  });
+
+  test('does not take a flavor for a strain', () => {
+    expect(selectStrain(createRows('Fernway', 'Sour Cherry'), { form: 'ingested' })).toBeNull();
+  });
+
+  test('finds no strain on a label that is not for cannabis', () => {
+    expect(selectStrain(createRows('Apple Pie'), { form: 'none' })).toBeNull();
+  });
+});
+
+test.each([
+  ['lndica', 'indica'],
+  ['Night Owl (l)', 'indica'],
+  ['SATIVA DOMINANT', 'sativa'],
+  ['Indica-dominant hybrid', 'hybrid'],
+  ['60% Indica / 40% Sativa', 'hybrid'],
+  ['Indications: none', null],
+  ['Ingredient(s): Cannabis sativa extract', null],
+])('readProductType reads %j as %s', (text, expected) => {
+  expect(readProductType(createRows(text))).toBe(expected);
+});
