@@ -1,27 +1,39 @@
+import { useEffect, useRef } from 'react';
+
 import type { SharedFile } from '@/src/services/fileSharing';
-import { usePlayerStore } from '@/src/stores/playerStore';
+import { useCrisisFallbackStore } from '@/src/stores/crisisFallbackStore';
+import { useLockStatus } from '@/src/stores/lockStore';
+import { useIsPlayerOpen } from '@/src/stores/playerStore';
 
 import { useServices } from './useServices';
 
-function waitUntilPlayerCloses(): Promise<void> {
-  if (usePlayerStore.getState().request === null) return Promise.resolve();
-  return new Promise((resolve) => {
-    const unsubscribe = usePlayerStore.subscribe(({ request }) => {
-      if (request !== null) return;
-      unsubscribe();
-      resolve();
-    });
-  });
+function useIsJournalCovered(): boolean {
+  const lockStatus = useLockStatus();
+  const isPlayerOpen = useIsPlayerOpen();
+  const hasCrisisFallback = useCrisisFallbackStore(({ failedAction }) => failedAction !== null);
+  return lockStatus !== 'unlocked' || isPlayerOpen || hasCrisisFallback;
 }
 
 /**
- * Returns a function that shares a file which took seconds to prepare. The share sheet never covers
- * an exercise that was started meanwhile, and the function rejects if `signal` was aborted.
+ * Returns a function that shares a file which took seconds to prepare. The system draws the share
+ * sheet above the whole app, so the function waits while the lock, an exercise or the crisis
+ * fallback is shown. It rejects if `signal` was aborted. Only one call may be pending at a time.
  */
 export function useDeferredShare(): (file: SharedFile, signal: AbortSignal) => Promise<void> {
   const { fileSharing } = useServices();
+  const isCovered = useIsJournalCovered();
+  const isCoveredRef = useRef(isCovered);
+  const resumeShareRef = useRef<() => void>(null);
+
+  useEffect(() => {
+    isCoveredRef.current = isCovered;
+    if (!isCovered) resumeShareRef.current?.();
+  }, [isCovered]);
+
   return async (file, signal) => {
-    await waitUntilPlayerCloses();
+    if (isCoveredRef.current) {
+      await new Promise<void>((resolve) => (resumeShareRef.current = resolve));
+    }
     if (signal.aborted) throw new Error(`Sharing ${file.fileName} was aborted by signal`);
     await fileSharing.shareFile(file);
   };

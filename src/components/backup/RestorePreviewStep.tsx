@@ -20,6 +20,7 @@ import { formatCount, formatInteger } from '@/src/lib/text/formatNumbers';
 import { joinDetails } from '@/src/lib/text/joinDetails';
 import { restoreBackup } from '@/src/stores/journalBackup';
 import type { Backup } from '@/src/types/backup';
+import type { DateRange } from '@/src/types/common';
 
 import type { RestoreOutcome } from './RestoreResultStep';
 
@@ -32,6 +33,13 @@ type Props = {
   preview: RestorePreview;
   onRestored: (outcome: RestoreOutcome) => void;
 };
+
+function describeDateRange(dateRange: DateRange | null): string {
+  if (!dateRange) return 'It has no check-ins or sessions.';
+  const { startDate, endDate } = dateRange;
+  if (startDate === endDate) return `Covers ${formatFullDate(startDate)}`;
+  return `Covers ${formatFullDate(startDate)} to ${formatFullDate(endDate)}`;
+}
 
 export function RestorePreviewStep({ backup, preview, onRestored }: Props): ReactElement {
   const { collections, filledLabels, dateRange, hasChanges } = preview;
@@ -66,14 +74,23 @@ export function RestorePreviewStep({ backup, preview, onRestored }: Props): Reac
         </>
       }
     >
+      {backup.isPartial && (
+        <Notice
+          tone="caution"
+          icon="warning"
+          message="Part of the journal couldn’t be read when this backup was made. If you have an earlier one, restore that too."
+        />
+      )}
+      {!hasChanges && (
+        <Notice
+          icon="checkmark-circle"
+          message="This phone already has everything in this backup."
+        />
+      )}
       <RowGroup>
         <ListRow
           title={title}
-          subtitle={
-            dateRange
-              ? `Covers ${formatFullDate(dateRange.startDate)} to ${formatFullDate(dateRange.endDate)}`
-              : 'It has no check-ins or sessions.'
-          }
+          subtitle={describeDateRange(dateRange)}
           leading={<IconTile icon="archive" />}
         />
         {collections.map(({ noun, totalCount, newCount }) => (
@@ -92,21 +109,15 @@ export function RestorePreviewStep({ backup, preview, onRestored }: Props): Reac
           <ListRow title="Also fills in" subtitle={joinDetails(filledLabels)} />
         )}
       </RowGroup>
-      {backup.isPartial && (
-        <Notice
-          tone="caution"
-          icon="warning"
-          message="Part of the journal couldn’t be read when this backup was made. If you have an earlier one, restore that too."
-        />
-      )}
       {Object.keys(backup.quarantine).length > 0 && (
         <Notice message="This backup also holds damaged data that was set aside. It will be kept, but won’t show in your journal." />
       )}
-      <Text variant="caption" color="foregroundMuted" className="px-1">
-        {hasChanges
-          ? 'Nothing on this phone is deleted, and anything you deleted since this backup comes back. Your reminder and app lock stay as they are.'
-          : 'This phone already has everything in this backup.'}
-      </Text>
+      {hasChanges && (
+        <Text variant="caption" color="foregroundMuted" className="px-1">
+          Nothing on this phone is deleted, and anything you deleted since this backup comes back.
+          Your reminder and app lock stay as they are.
+        </Text>
+      )}
     </StackScreen>
   );
 }
