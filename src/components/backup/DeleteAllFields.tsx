@@ -14,8 +14,10 @@ type Props = {
 };
 
 export function DeleteAllFields({ form, children }: Props): ReactElement {
+  const { contentRef, registerField } = form.scroller;
+
   return (
-    <>
+    <View ref={contentRef} className="gap-3">
       <Card>
         <View className="flex-row items-center gap-3">
           <IconTile icon="trash" tone="danger" />
@@ -32,16 +34,19 @@ export function DeleteAllFields({ form, children }: Props): ReactElement {
         </Text>
       </Card>
       {children}
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        value={form.confirmation}
-        readOnly={form.isBusy}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        onChangeText={form.setConfirmation}
-      />
-    </>
+      <View ref={registerField('confirmation')}>
+        <TextField
+          label={`Type ${CONFIRMATION_WORD} to confirm`}
+          value={form.confirmation}
+          error={form.error}
+          readOnly={form.isBusy}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          onChangeText={form.setConfirmation}
+        />
+      </View>
+    </View>
   );
 }

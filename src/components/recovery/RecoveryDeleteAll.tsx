@@ -11,10 +11,13 @@ type Props = { isPartial: boolean; onJournalErased?: () => void; onBack: () => v
 
 export function RecoveryDeleteAll({ isPartial, onJournalErased, onBack }: Props): ReactElement {
   const form = useDeleteAllForm(onJournalErased);
+  const { scrollRef } = form.scroller;
+
   return (
     <RecoveryLayout
       title="Delete all data"
       onBack={onBack}
+      scrollRef={scrollRef}
       footer={<DeleteAllButton form={form} />}
     >
       <DeleteAllFields form={form}>

@@ -12,9 +12,14 @@ import { useDeleteAllForm } from '@/src/hooks/useDeleteAllForm';
 export function DeleteAllScreen(): ReactElement {
   const navigation = useNavigation();
   const form = useDeleteAllForm();
+  const { scrollRef } = form.scroller;
 
   return (
-    <StackScreen title="Delete all data" footer={<DeleteAllButton form={form} />}>
+    <StackScreen
+      title="Delete all data"
+      scrollRef={scrollRef}
+      footer={<DeleteAllButton form={form} />}
+    >
       <DeleteAllFields form={form}>
         <RowGroup>
           <ListRow
