@@ -23,6 +23,7 @@ import {
 } from '@/test/support/backups';
 import { createCheckIn, createSession } from '@/test/support/factories';
 import { journalArbitrary } from '@/test/support/journalArbitrary';
+import { createMutatedJsonArbitrary } from '@/test/support/mutatedJsonArbitrary';
 
 jest.mock('expo-crypto', () => jest.requireActual('@/test/support/expoCryptoMock').expoCryptoMock);
 
@@ -70,55 +71,26 @@ test.each([
   );
 });
 
-describe('a mutated backup', () => {
-  const fixtureText = readBackupFixture('plain');
+test('a mutated backup is rejected or restored completely', async () => {
+  const statuses = new Set();
+  await fc.assert(
+    fc.asyncProperty(createMutatedJsonArbitrary(readBackupFixture('plain')), async (text) => {
+      const result = await parseBackup(text);
+      statuses.add(result.status);
+      if (result.status !== 'valid') return;
 
-  function listPaths(value, path = []) {
-    if (typeof value !== 'object' || value === null) return [];
-    return Object.keys(value).flatMap((key) => [
-      [...path, key],
-      ...listPaths(value[key], [...path, key]),
-    ]);
-  }
+      const storage = await openStorage();
+      expect(await restoreBackup(storage, result.backup)).toBe(true);
+      await reopenJournal(storage);
 
-  const splicedText = fc
-    .tuple(fc.nat(fixtureText.length), fc.nat(3), fc.string({ maxLength: 2 }))
-    .map(
-      ([index, removalCount, insertion]) =>
-        fixtureText.slice(0, index) + insertion + fixtureText.slice(index + removalCount),
-    );
-  const textWithReplacedValue = fc
-    .tuple(
-      fc.constantFrom(...listPaths(JSON.parse(fixtureText))),
-      fc.option(fc.jsonValue({ maxDepth: 1 }), { nil: undefined }),
-    )
-    .map(([path, value]) => {
-      const file = JSON.parse(fixtureText);
-      path.slice(0, -1).reduce((parent, key) => parent[key], file)[path.at(-1)] = value;
-      return JSON.stringify(file);
-    });
-
-  test('is rejected or restored completely', async () => {
-    const statuses = new Set();
-    await fc.assert(
-      fc.asyncProperty(fc.oneof(splicedText, textWithReplacedValue), async (text) => {
-        const result = await parseBackup(text);
-        statuses.add(result.status);
-        if (result.status !== 'valid') return;
-
-        const storage = await openStorage();
-        expect(await restoreBackup(storage, result.backup)).toBe(true);
-        await reopenJournal(storage);
-
-        const journal = journalSchema.parse(getJournal());
-        for (const [storeName, records] of Object.entries(JSON.parse(text).journal)) {
-          if (Array.isArray(records)) expect(journal[storeName]).toHaveLength(records.length);
-        }
-      }),
-      { seed: 7, numRuns: 1500 },
-    );
-    expect(statuses).toEqual(new Set(['valid', 'failed']));
-  });
+      const journal = journalSchema.parse(getJournal());
+      for (const [storeName, records] of Object.entries(JSON.parse(text).journal)) {
+        if (Array.isArray(records)) expect(journal[storeName]).toHaveLength(records.length);
+      }
+    }),
+    { seed: 7, numRuns: 1500 },
+  );
+  expect(statuses).toEqual(new Set(['valid', 'failed']));
 });
 
 test('a restore writes only the months that gain a record', async () => {

@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { generateJournal } from '@/dev/scenarios/generateJournal';
 import { decryptBackup, encryptBackup } from '@/src/lib/backup/backupEncryption';
 import { parseBackup } from '@/src/lib/backup/parseBackup';
@@ -9,6 +11,7 @@ import {
   parseEncryptedBackup,
 } from '@/test/support/backups';
 import { createSession, TODAY } from '@/test/support/factories';
+import { createMutatedJsonArbitrary } from '@/test/support/mutatedJsonArbitrary';
 import { nodeCipher } from '@/test/support/nodeCipher';
 
 const journal = { sessions: [createSession({ notes: 'A private note' })] };
@@ -76,6 +79,24 @@ test.each([{ memoryKib: 4_000_000 }, { iterationCount: 1000 }, { parallelism: 64
     });
   },
 );
+
+test('a mutated encrypted backup is rejected or decrypts to the original', async () => {
+  await fc.assert(
+    fc.asyncProperty(createMutatedJsonArbitrary(await createEncryptedText()), async (text) => {
+      const parsed = await parseBackup(text);
+      const result =
+        parsed.status === 'encrypted'
+          ? await decryptBackup(parsed.encryptedBackup, options)
+          : parsed;
+
+      expect([
+        { status: 'failed', error: expect.any(String) },
+        { status: 'valid', backup: createBackup(journal) },
+      ]).toContainEqual(result);
+    }),
+    { seed: 7, numRuns: 500 },
+  );
+});
 
 test('reports each percent of progress once', async () => {
   const onProgress = jest.fn();
