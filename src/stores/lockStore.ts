@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { hasGracePeriodExpired, type ClockReading } from '@/src/lib/lock/gracePeriod';
@@ -30,6 +31,8 @@ export function lockApp(): void {
 
 export function unlockApp(): void {
   useLockStore.setState({ lock: { status: 'unlocked' } });
+  // A prompt can succeed after the `background` event, which found the app still locked.
+  if (AppState.currentState === 'background') startGracePeriod();
 }
 
 export function startGracePeriod(): void {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Layer } from '@/src/components/ui/Layer';
 import { ServicesContext, useServices } from '@/src/hooks/useServices';
@@ -7,6 +7,13 @@ import type { Services } from '@/src/services/services';
 import { isAppLocked, useLockStatus } from '@/src/stores/lockStore';
 
 import { LockScreen } from './LockScreen';
+
+/**
+ * On Android a hardware keyboard can focus and press a covered control, but not one with
+ * `display: none`. On iOS `Layer` already prevents focus, and that style would destroy the native
+ * navigation stack.
+ */
+const LOCKED_STYLE = { display: Platform.OS === 'ios' ? 'flex' : 'none' } as const;
 
 /** An announcement is spoken even if the view that makes it is hidden from screen readers. */
 function muteAnnouncementsWhileLocked(services: Services): Services {
@@ -34,7 +41,11 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
       <Layer isCovered={isCovered}>
-        <ServicesContext value={muteAnnouncementsWhileLocked(services)}>{children}</ServicesContext>
+        <View collapsable={false} className="flex-1" style={status === 'locked' && LOCKED_STYLE}>
+          <ServicesContext value={muteAnnouncementsWhileLocked(services)}>
+            {children}
+          </ServicesContext>
+        </View>
       </Layer>
       {isCovered && (
         <View className="absolute inset-0 bg-background">

@@ -117,6 +117,21 @@ describe('Unlock', () => {
     expect(queryHomeTab()).not.toBeOnTheScreen();
   });
 
+  test('expires if the prompt succeeds while the app is in the background', async () => {
+    const { user, services } = await renderLocked();
+    let resolvePrompt;
+    services.authentication.authenticate = () =>
+      new Promise((resolve) => (resolvePrompt = resolve));
+    await user.press(getButton('Unlock'));
+
+    await setAppState('background');
+    await act(async () => resolvePrompt('authenticated'));
+    jest.setSystemTime(new Date(TEN_MINUTES_LATER));
+    await setAppState('active');
+
+    expect(getButton('Unlock')).toBeOnTheScreen();
+  });
+
   test('shows the journal if the passcode was removed from the device', async () => {
     await renderUnlocked({ fakeOptions: { authentication: 'not-enrolled' } });
 
