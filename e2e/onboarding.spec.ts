@@ -20,3 +20,16 @@ test('a new user sets up a reminder, then locks the journal', async ({ page }) =
   await page.getByRole('button', { name: 'Unlock' }).click();
   await expect(page.getByText('Around 8:00 PM')).toBeVisible();
 });
+
+test('a double tap on Finish leads to Home, not to the tab beneath the button', async ({
+  page,
+}) => {
+  await openApp(page, '/');
+  for (let index = 0; index < 3; index++) {
+    await page.getByRole('button', { name: 'Continue' }).click();
+  }
+
+  await page.getByRole('button', { name: 'Finish' }).dblclick({ delay: 50 });
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
+});

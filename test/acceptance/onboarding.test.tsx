@@ -6,15 +6,14 @@ import { emergencyCardStore } from '@/src/stores/emergencyCardStore';
 import { getButton, pressDialogButton } from '@/test/support/queries';
 import { advanceTime, pressAndroidBack, renderApp } from '@/test/support/renderApp';
 
-async function pressStepButton(user, name) {
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
-  await user.press(getButton(name));
-}
-
 /** Launches a fresh install and continues to `stepNumber`. */
 async function renderStep(stepNumber) {
   const app = await renderApp({ arrange: ({ storage }) => storage.values.clear() });
-  for (let index = 1; index < stepNumber; index++) await pressStepButton(app.user, 'Continue');
+  await advanceTime(DOUBLE_TAP_WINDOW_MS);
+  for (let index = 1; index < stepNumber; index++) {
+    await app.user.press(getButton('Continue'));
+    await advanceTime(DOUBLE_TAP_WINDOW_MS);
+  }
   return app;
 }
 
@@ -22,7 +21,7 @@ test('check 1: four onboarding steps lead to Home, with no check-in and the cris
   const { user } = await renderStep(4);
   expect(screen.getByLabelText('Step 4 of 4')).toBeOnTheScreen();
 
-  await pressStepButton(user, 'Finish');
+  await user.press(getButton('Finish'));
 
   expect(screen.getByText('No check-in today')).toBeOnTheScreen();
   for (const name of [/^Call the/, /^Text the/, /^Chat with/, 'Breathe Now', 'Ground Me Now']) {
@@ -32,7 +31,7 @@ test('check 1: four onboarding steps lead to Home, with no check-in and the cris
 
 test('a finished onboarding is not shown again', async () => {
   const { user, restartApp } = await renderStep(4);
-  await pressStepButton(user, 'Finish');
+  await user.press(getButton('Finish'));
 
   await restartApp();
 
@@ -40,11 +39,30 @@ test('a finished onboarding is not shown again', async () => {
 });
 
 test('a double tap on Continue does not skip the crisis line', async () => {
-  const { user } = await renderStep(2);
+  const { user } = await renderStep(1);
 
+  await user.press(getButton('Continue'));
   await user.press(getButton('Continue'));
 
   expect(screen.getByLabelText('Step 2 of 4')).toBeOnTheScreen();
+});
+
+test('a double tap on Continue does not press a control of the next step', async () => {
+  const { user } = await renderStep(1);
+
+  await user.press(getButton('Continue'));
+  await user.press(getButton('Test the call button'));
+
+  expect(screen.queryByText('What Call does')).not.toBeOnTheScreen();
+});
+
+test('a double tap on Back returns by one step', async () => {
+  const { user } = await renderStep(4);
+
+  await user.press(getButton('Back'));
+  await user.press(getButton('Back'));
+
+  expect(screen.getByLabelText('Step 3 of 4')).toBeOnTheScreen();
 });
 
 test('Back returns to the previous step', async () => {
@@ -58,7 +76,7 @@ test('Back returns to the previous step', async () => {
 
 test('leaving the restore screen returns to the first step', async () => {
   const { user } = await renderStep(1);
-  await pressStepButton(user, 'Restore from a backup');
+  await user.press(getButton('Restore from a backup'));
 
   await user.press(getButton('Back'));
 

@@ -7,7 +7,7 @@ import { Text } from '@/src/components/ui/Text';
 import type { Tone } from '@/src/components/ui/tones';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 
-/** On a shorter window the illustration would push the step's content out of view. */
+/** At a font scale of 1. On a shorter window the illustration would push the step's content out of view. */
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
 /** The illustration's share of the window's height. */
 const HEIGHT_RATIOS = { sun: 0.22, icon: 0.15 };
@@ -15,12 +15,12 @@ const HEIGHT_RATIOS = { sun: 0.22, icon: 0.15 };
 type Props = { title: string; message?: string; icon?: IconName; tone?: Tone };
 
 export function StepIntro({ title, message, icon, tone }: Props): ReactElement {
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   useAnnouncement(title);
 
   return (
     <>
-      {windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
+      {windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT * fontScale && (
         <Illustration
           icon={icon}
           tone={tone}

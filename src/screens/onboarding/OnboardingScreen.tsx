@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { CrisisLineStep } from '@/src/components/onboarding/CrisisLineStep';
 import { EmergencyCardStep } from '@/src/components/onboarding/EmergencyCardStep';
-import { OnboardingActions } from '@/src/components/onboarding/OnboardingActions';
 import { OnboardingHeader } from '@/src/components/onboarding/OnboardingHeader';
+import { OnboardingStepLayout } from '@/src/components/onboarding/OnboardingStepLayout';
 import { ReminderStep } from '@/src/components/onboarding/ReminderStep';
 import { WelcomeStep } from '@/src/components/onboarding/WelcomeStep';
-import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
+import { Button } from '@/src/components/ui/Button';
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { updateSettings } from '@/src/stores/settingsStore';
@@ -32,18 +32,24 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   useAndroidBack(goBack, !isFirstStep);
 
   return (
-    <ScreenLayout
+    <OnboardingStepLayout
       key={stepIndex}
       header={<OnboardingHeader stepIndex={stepIndex} stepCount={STEPS.length} onBack={goBack} />}
       footer={
-        <OnboardingActions
-          continueLabel={isLastStep ? 'Finish' : 'Continue'}
-          onContinue={goForward}
-          onRestore={isFirstStep ? () => navigation.navigate('OnboardingRestore') : undefined}
-        />
+        <>
+          <Button label={isLastStep ? 'Finish' : 'Continue'} onPress={goForward} />
+          {isFirstStep && (
+            <Button
+              label="Restore from a backup"
+              variant="plain"
+              size="compact"
+              onPress={() => navigation.navigate('OnboardingRestore')}
+            />
+          )}
+        </>
       }
     >
       <Step />
-    </ScreenLayout>
+    </OnboardingStepLayout>
   );
 }
