@@ -32,6 +32,24 @@ test('logs a session, then deletes it with a swipe', async ({ page }) => {
   await expect(page.getByText('No sessions yet')).toBeVisible();
 });
 
+test('a double tap on the chip for more conditions selects none', async ({ page }) => {
+  await openApp(page, '/sessions/new?scenario=empty');
+
+  await page.getByRole('button', { name: '6 more' }).dblclick();
+
+  await expect(page.getByRole('checkbox', { name: 'Focus', exact: true })).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
+});
+
+test('a double tap on New product does not open the scanner', async ({ page }) => {
+  await openApp(page, '/sessions/new?scenario=sample');
+
+  await page.getByRole('button', { name: 'New product' }).dblclick();
+
+  await page.getByLabel('Strain').click();
+  await expect(page).toHaveURL(/sessions\/new/);
+});
+
 test('loads older sessions as the list scrolls', async ({ page }) => {
   await openApp(page, '/sessions?scenario=large');
   const rows = page.getByRole('button', { name: /(Helped|help|rated)/ });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Chip } from '@/src/components/ui/Chip';
 import { FieldError } from '@/src/components/ui/FieldError';
 import { Section } from '@/src/components/ui/Section';
+import { TouchShield } from '@/src/components/ui/TouchShield';
 import { CONDITIONS } from '@/src/constants/content';
 import { getConditionName } from '@/src/lib/content/contentLabels';
 import { listRecentConditionIds } from '@/src/lib/sessions/listRecentConditionIds';
@@ -19,29 +20,32 @@ type Props = { conditionIds: string[]; error?: string; onChange: (conditionIds: 
 /** Starts with the common conditions and the user's own. The rest are one tap away. */
 export function ConditionsField({ conditionIds, error, onChange }: Props): ReactElement {
   const sessions = useSessions();
-  const [visibleIds, setVisibleIds] = useState(() => [
+  const [initialIds] = useState(() => [
     ...new Set([...COMMON_IDS, ...listRecentConditionIds(sessions), ...conditionIds]),
   ]);
-  const hiddenIds = ALL_IDS.filter((id) => !visibleIds.includes(id));
+  const [isExpanded, setIsExpanded] = useState(false);
+  const remainingIds = ALL_IDS.filter((id) => !initialIds.includes(id));
 
   return (
     <Section title={TITLE}>
       <FieldError message={error} />
       <CheckboxChips
         label={TITLE}
-        optionIds={visibleIds}
+        optionIds={isExpanded ? [...initialIds, ...remainingIds] : initialIds}
         getOptionLabel={getConditionName}
         selectedIds={conditionIds}
         onChange={onChange}
       >
-        {hiddenIds.length > 0 && (
+        {!isExpanded && remainingIds.length > 0 && (
           <Chip
             role="button"
-            label={`${hiddenIds.length} more`}
-            onPress={() => setVisibleIds([...visibleIds, ...hiddenIds])}
+            label={`${remainingIds.length} more`}
+            onPress={() => setIsExpanded(true)}
           />
         )}
       </CheckboxChips>
+      {/* A condition appears at the position of the chip that was pressed. */}
+      {isExpanded && <TouchShield />}
     </Section>
   );
 }

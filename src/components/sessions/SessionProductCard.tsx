@@ -9,6 +9,7 @@ import { Card } from '@/src/components/ui/Card';
 import { FieldFrame } from '@/src/components/ui/FieldFrame';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { Text } from '@/src/components/ui/Text';
+import { TouchShield } from '@/src/components/ui/TouchShield';
 import { METHOD_LABELS } from '@/src/constants/labels';
 import {
   EMPTY_PRODUCT_VALUES,
@@ -127,6 +128,8 @@ export function SessionProductCard({
       ) : (
         methodField
       )}
+      {/* The pressed button is removed, and the adjacent control grows into its position. */}
+      {isExpanded && <TouchShield key={`shield-${form.productId}`} />}
     </Card>
   );
 }
