@@ -47,6 +47,14 @@ export function saveSessionDraft(draftId: string, form: SessionForm): void {
   );
 }
 
+/** Copies into `draft` a rating that `rateSession` gave its session after `draft` was stored. */
+export function syncDraftRating(draft: SessionDraft): void {
+  const session = sessionStore.getData().findLast(({ id }) => id === draft.id);
+  if (session && Date.parse(session.updatedAt) > Date.parse(draft.updatedAt)) {
+    saveSessionDraft(draft.id, { ...draft.form, helped: session.helped });
+  }
+}
+
 export function discardSessionDraft(draftId: string): void {
   const draft = findSessionDraft(draftId);
   if (draft) sessionDraftStore.removeRecord(draft);

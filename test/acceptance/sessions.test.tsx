@@ -112,6 +112,16 @@ describe('a new session', () => {
     expect(getJournal().sessions).toHaveLength(1);
   });
 
+  test('is listed after saving, although the list was filtered by another condition', async () => {
+    const { user } = await renderApp({ path: '/sessions', journal: JOURNAL });
+    await user.press(getRadio('Chronic pain'));
+
+    await user.press(getButton('Log'));
+    await completeAndSave(user);
+
+    expect(getButton(/Anxiety, Helped a lot$/)).toBeOnTheScreen();
+  });
+
   test('cannot start in the future', async () => {
     const { user, services } = await renderApp({ path: EDITOR_PATH });
     services.dateTimePicker.nextValue = new Date('2027-01-10T09:50:00-08:00');
@@ -261,6 +271,22 @@ describe('a draft', () => {
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Knee');
     expect(getJournal()).toMatchObject({ sessions: [SESSION], sessionDrafts: [] });
+  });
+
+  test('of an edit keeps a rating that was given on Home afterward', async () => {
+    const sessions = [{ ...SESSION, startedAt: NOW, helped: null }];
+    const { user } = await renderApp({ journal: { ...JOURNAL, sessions } });
+    await user.press(getButton(/Harlequin/));
+    await user.paste(screen.getByLabelText('Notes'), 'Changed');
+    await user.press(getButton('Close'));
+    await advanceTime(1000);
+    await user.press(getRadio('Fully'));
+
+    await user.press(getButton(/Harlequin/));
+    await answerDraftPrompt(user, 'Resume');
+    await user.press(getButton('Save session'));
+
+    expect(getJournal().sessions).toMatchObject([{ notes: 'Changed', helped: 3 }]);
   });
 
   test('is listed on the Sessions tab', async () => {

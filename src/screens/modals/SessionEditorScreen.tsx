@@ -3,12 +3,13 @@ import { View } from 'react-native';
 
 import { DraftPrompt } from '@/src/components/sessions/DraftPrompt';
 import { SessionEditor } from '@/src/components/sessions/SessionEditor';
-import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
+import { TouchShield } from '@/src/components/ui/TouchShield';
 import type { SessionSource } from '@/src/lib/sessions/sessionForm';
 import type { ScreenProps } from '@/src/navigation/routes';
 import {
   discardSessionDraft,
   getDraftId,
+  syncDraftRating,
   useScanHandoffStore,
   useSessionDraft,
 } from '@/src/stores/sessionDraftStore';
@@ -35,7 +36,10 @@ function EditorFlow({ source }: { source: SessionSource }): ReactElement {
       <DraftPrompt
         title={title}
         draft={draft}
-        onResume={() => setStep('answered')}
+        onResume={() => {
+          syncDraftRating(draft);
+          setStep('answered');
+        }}
         onDiscard={() => {
           discardSessionDraft(draft.id);
           setStep('answered');
@@ -44,19 +48,11 @@ function EditorFlow({ source }: { source: SessionSource }): ReactElement {
     );
   }
 
-  const editor = <SessionEditor title={title} source={source} />;
-  return step === 'editor' ? editor : <DoubleTapGuard>{editor}</DoubleTapGuard>;
-}
-
-/** "Save session" appears under the finger that answered the prompt. */
-function DoubleTapGuard({ children }: { children: ReactElement }): ReactElement {
-  const isGuarding = useDoubleTapGuard();
   return (
-    <View
-      collapsable={false}
-      className={`flex-1 ${isGuarding ? 'pointer-events-none' : 'pointer-events-auto'}`}
-    >
-      {children}
+    <View className="flex-1">
+      <SessionEditor title={title} source={source} />
+      {/* "Save session" appears under the finger that answered the prompt. */}
+      {step === 'answered' && <TouchShield />}
     </View>
   );
 }

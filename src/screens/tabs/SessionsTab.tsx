@@ -37,7 +37,6 @@ export function SessionsTab(): ReactElement {
   const [isScrollEnabled, setIsScrollEnabled] = useState(true);
   const items = listSessionItems(sessions, conditionId, minItemCount);
 
-  const openNewSession = (): void => navigation.navigate('SessionEditor');
   const openSession = ({ id }: Session): void =>
     navigation.navigate('SessionEditor', { sessionId: id });
   const requestDeletion = (session: Session): void => void deleteSession(session);
@@ -45,6 +44,12 @@ export function SessionsTab(): ReactElement {
   function changeFilter(nextConditionId: string | null): void {
     setConditionId(nextConditionId);
     setMinItemCount(PAGE_SIZE);
+  }
+
+  function openNewSession(): void {
+    // An active filter could exclude the new session, which would then appear to be unsaved.
+    changeFilter(null);
+    navigation.navigate('SessionEditor');
   }
 
   return (
