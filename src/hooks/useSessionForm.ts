@@ -45,13 +45,16 @@ export function useSessionForm(source: SessionSource): SessionFormState {
     [navigation, draftId, baseForm],
   );
 
+  // Declared apart from the result and without reading `form`, so that React Compiler keeps its
+  // identity and a keystroke re-renders only its own field.
+  function updateForm(changes: Partial<SessionForm>): void {
+    if (isClosedRef.current) return;
+    saveSessionDraft(draftId, { ...(findSessionDraft(draftId)?.form ?? baseForm), ...changes });
+  }
+
   return {
     form,
-    updateForm(changes) {
-      if (isClosedRef.current) return;
-      // The store is read again, because a picker can resolve several renders after it opened.
-      saveSessionDraft(draftId, { ...(findSessionDraft(draftId)?.form ?? baseForm), ...changes });
-    },
+    updateForm,
     closeDraft() {
       isClosedRef.current = true;
       setBaseForm(form);
