@@ -20,23 +20,26 @@ import type { Product } from '@/src/types/product';
 
 import { ProductFields } from './ProductFields';
 
-/** Corrects `product` in place. Archiving takes effect at once, and the fields on Save. */
+/** Corrects or archives `product` in place. */
 export function ProductEditor({ product }: { product: Product }): ReactElement {
   const navigation = useNavigation();
   const savedForm = toProductForm(product, useSetting('unitsPct'));
   const sessionCount = useSessions().filter(({ productId }) => productId === product.id).length;
   const { scrollRef, contentRef, registerField, scrollToField } = useScrollToField<'potency'>();
   const [form, setForm] = useState(savedForm);
+  const [isArchived, setIsArchived] = useState(product.archived);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isSavedRef = useRef(false);
   const result = validateProductForm(form);
-  const hasChanges = PRODUCT_FIELDS.some((field) => form[field] !== savedForm[field]);
+  const hasChanges =
+    isArchived !== product.archived ||
+    PRODUCT_FIELDS.some((field) => form[field] !== savedForm[field]);
 
   async function confirmLeaving(): Promise<boolean> {
     if (isSavedRef.current) return true;
     return confirmDestructiveAction({
       title: 'Discard your changes?',
-      message: 'Your corrections to this product haven’t been saved.',
+      message: 'Your changes to this product haven’t been saved.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
     });
@@ -54,8 +57,8 @@ export function ProductEditor({ product }: { product: Product }): ReactElement {
       return;
     }
     isSavedRef.current = true;
-    updateProduct(product, result.values);
-    showToast('Product saved');
+    updateProduct(product, { ...result.values, archived: isArchived });
+    showToast(isArchived && !product.archived ? 'Product archived' : 'Product saved');
     navigation.goBack();
   }
 
@@ -84,8 +87,8 @@ export function ProductEditor({ product }: { product: Product }): ReactElement {
           <SwitchRow
             title="Archived"
             subtitle="Hidden when you log a session. Past sessions keep it."
-            isOn={product.archived}
-            onChange={(archived) => updateProduct(product, { archived })}
+            isOn={isArchived}
+            onChange={setIsArchived}
           />
         </RowGroup>
       </View>

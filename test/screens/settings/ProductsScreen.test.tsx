@@ -49,11 +49,21 @@ test('moves an archived product to the archive', async () => {
   const { user } = await openProductEditor();
 
   await user.press(screen.getByRole('switch', { name: /^Archived/ }));
-  await user.press(getButton('Back'));
+  await user.press(getButton('Save product'));
 
   expect(screen.getByText('No products in use')).toBeOnTheScreen();
   await user.press(screen.getByRole('radio', { name: 'Archived' }));
   expect(getButton(/^Harlequin/)).toBeOnTheScreen();
+});
+
+test('does not archive a product when the changes are discarded', async () => {
+  const { user } = await openProductEditor();
+  await user.press(screen.getByRole('switch', { name: /^Archived/ }));
+
+  await user.press(getButton('Back'));
+  await pressDialogButton(user, 'Discard');
+
+  expect(getJournal().products).toEqual([PRODUCT]);
 });
 
 test('leaves an archived product out of the picker', async () => {
