@@ -4,6 +4,7 @@ import { joinDetails } from '@/src/lib/text/joinDetails';
 import type { ProductValues } from '@/src/types/product';
 
 export const MG_PER_GRAM_PER_PCT = 10;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** `product` is undefined when the session has none or its product could not be read. */
 export function getProductName(product: ProductValues | undefined): string {
@@ -18,19 +19,23 @@ export function formatPotency(pct: number, unitsPct: boolean): string {
 
 /** `THC 6.2% · CBD 9.8%` or `5 mg THC · 5 mg CBD`; empty when nothing is known. */
 export function formatProductPotency(product: ProductValues, unitsPct: boolean): string {
-  const { thcPct, cbdPct, thcMg, cbdMg } = product;
+  return joinDetails(listPotencyDetails(product, unitsPct));
+}
+
+/** `Sativa · THC 6.2% · CBD 9.8%`, with no line break within a value; empty when nothing is known. */
+export function formatProductDetails(product: ProductValues, unitsPct: boolean): string {
   return joinDetails([
+    product.type !== 'unknown' && PRODUCT_TYPE_LABELS[product.type],
+    ...listPotencyDetails(product, unitsPct).map((detail) => detail.replace(/ /g, NO_BREAK_SPACE)),
+  ]);
+}
+
+function listPotencyDetails(product: ProductValues, unitsPct: boolean): string[] {
+  const { thcPct, cbdPct, thcMg, cbdMg } = product;
+  return [
     thcPct !== null && `THC ${formatPotency(thcPct, unitsPct)}`,
     cbdPct !== null && `CBD ${formatPotency(cbdPct, unitsPct)}`,
     thcMg !== null && `${formatDecimal(thcMg)} mg THC`,
     cbdMg !== null && `${formatDecimal(cbdMg)} mg CBD`,
-  ]);
-}
-
-/** `Sativa · THC 6.2% · CBD 9.8%`; empty when nothing is known. */
-export function formatProductDetails(product: ProductValues, unitsPct: boolean): string {
-  return joinDetails([
-    product.type !== 'unknown' && PRODUCT_TYPE_LABELS[product.type],
-    formatProductPotency(product, unitsPct),
-  ]);
+  ].filter((detail) => detail !== false);
 }

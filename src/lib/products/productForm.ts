@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { collectFieldErrors } from '@/src/lib/forms/collectFieldErrors';
 import { formatDecimal, formatInteger } from '@/src/lib/text/formatNumbers';
 import {
   MAX_CANNABINOID_PCT,
@@ -13,7 +14,6 @@ import type { ProductForm } from '@/src/types/sessionDraft';
 
 import { MG_PER_GRAM_PER_PCT, formatPotency } from './formatProduct';
 import { QUANTITY_FRACTION_DIGITS, parseQuantity, type QuantityUnit } from './parseQuantity';
-import { collectFieldErrors } from '@/src/lib/forms/collectFieldErrors';
 
 export type { ProductForm };
 export type ProductField = keyof ProductValues;
