@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { removeCacheDirectory } from './exportDirectory';
 
 export type PhotoSource = 'camera' | 'gallery';
-export type Photo = { uri: string; width: number; height: number };
+type Photo = { uri: string; width: number; height: number };
 export type PhotoResult =
   | { status: 'picked'; photo: Photo }
   | { status: 'cancelled' }

@@ -1,6 +1,7 @@
 import type { OcrLine } from '@/src/lib/labels/ocrLine';
 
 import type { PhotoResult, PhotoSource } from './photos';
+import { rejectAfterTimeout } from './rejectAfterTimeout';
 import type { Services } from './services';
 
 export type ScanResult =
@@ -13,16 +14,6 @@ export type ScanResult =
 type ScanServices = Pick<Services, 'ocr' | 'photos'>;
 
 const RECOGNITION_TIMEOUT_MS = 30_000;
-
-function rejectAfterTimeout<Value>(promise: Promise<Value>): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`recognize timed out after ${RECOGNITION_TIMEOUT_MS} ms`)),
-      RECOGNITION_TIMEOUT_MS,
-    );
-    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
 
 function removePhotoCopies({ photos }: ScanServices): void {
   try {
@@ -49,7 +40,8 @@ export async function scanLabel(
 
     onPhotoPicked();
     const uri = await photos.preparePhoto(photoResult.photo);
-    return { status: 'recognized', lines: await rejectAfterTimeout(ocr.recognize(uri)) };
+    const lines = await rejectAfterTimeout(ocr.recognize(uri), RECOGNITION_TIMEOUT_MS);
+    return { status: 'recognized', lines };
   } catch {
     return photoResult ? { status: 'failed' } : { status: 'unavailable', source };
   } finally {

@@ -52,8 +52,8 @@ export const STRAIN_WORD = createWordPattern(String.raw`
   grape banana mango apple pineapple peach papaya guava melon tangerine tropic\w+ citrus garlic
   purple blue pink white black super jack afghani? thai durban breath fuel gas crack poison wreck
   \w{3,6}wreck zkittlez biscotti mochi truffle butter jelly jam gum bubba gorilla ghost alien
-  skywalker headband tangie mimosa gushers sundae sorbet nerdz jealousy marker muffin pancakes? cereal milk
-  marmalade lemonade mojito gsc gdp gmo mac queen monkey goat hammer wookie urkle
+  sundae sorbet muffin pancakes? cereal milk
+  marmalade lemonade mojito
   animal wedding birthday ice frost\w* fritter donut waffles? soda juice fire lights fruit express
 `);
 

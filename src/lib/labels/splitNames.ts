@@ -16,7 +16,7 @@ const QUANTITY =
   /(?:\d{1,2} ?x ?)?(?<![a-z\d#])(?:\d{0,4}[.,/])?\d{1,4} ?(?:g|gr|grams?|mg|ml|oz|pk|ct|pack|count)(?![a-z])|\b\d{1,2}[.,]\d ?9?$|\b\d{1,2}:\d{1,2}\b/gi;
 const FORM = new RegExp(FORM_WORD.source, 'gi');
 const SEPARATOR = /\s-+\s?|-+\s|[|•·*()[\]{}_~]|\s\/\s|\s(?=by\s)/i;
-const EDGE_PUNCTUATION = /^[^A-Za-zÀ-ÿ\d]+|(?<=[A-Za-zÀ-ÿ\d])[^A-Za-zÀ-ÿ\d]+$/g;
+const EDGE_PUNCTUATION = /^[^A-Za-zÀ-ÿ\d]+|(?<=[A-Za-zÀ-ÿ\d])[^A-Za-zÀ-ÿ\d%]+$/g;
 const NAME_CHARACTERS = /^[A-Za-zÀ-ÿ\d '#&.+!-]+$/;
 const IDENTIFIER = /\d{5}|\d{2}[-./]\d{2}|\d\.\d|[a-z]\d{2,}-\d|\d[a-z]+\d/i;
 const PRONOUNCEABLE_OR_CODE =

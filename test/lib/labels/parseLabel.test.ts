@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SAMPLE_LABELS } from '@/dev/scenarios/sampleLabels';
 import { createLabelReview } from '@/src/lib/labels/createLabelReview';
