@@ -5,6 +5,7 @@ import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { useDateTimePicker } from '@/src/hooks/useDateTimePicker';
+import { useExclusiveTask } from '@/src/hooks/useExclusiveTask';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { useServices } from '@/src/hooks/useServices';
 import { formatTime } from '@/src/lib/dates/formatDates';
@@ -31,11 +32,14 @@ export function ReminderSettings(): ReactElement {
   const problemMessage = problem && MESSAGE_BY_PROBLEM[problem];
   useAnnouncement(problemMessage);
 
-  async function changeEnabled(reminderEnabled: boolean): Promise<void> {
+  async function toggleReminder(): Promise<void> {
+    const reminderEnabled = !isEnabled;
     // The rebuild that follows reports a missing permission, whatever its cause.
     if (reminderEnabled) await notifications.requestPermission().catch(() => {});
     updateSettings({ reminderEnabled });
   }
+
+  const { startTask } = useExclusiveTask(toggleReminder);
 
   async function pickTime(): Promise<void> {
     const initialValue = toLocalMoment(today, time);
@@ -62,7 +66,7 @@ export function ReminderSettings(): ReactElement {
           )
         }
         isOn={isEnabled}
-        onChange={(isOn) => void changeEnabled(isOn)}
+        onChange={startTask}
       />
       {problem === 'permissionDenied' && (
         <ListRow

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
+import { useSinglePress } from '@/src/hooks/useSinglePress';
 import { updateSettings, useSetting } from '@/src/stores/settingsStore';
 
 import { ChoiceRow } from './ChoiceRow';
@@ -22,6 +23,7 @@ export function PreferenceSettings(): ReactElement {
   const theme = useSetting('theme');
   const unitsPct = useSetting('unitsPct');
   const hapticsEnabled = useSetting('hapticsEnabled');
+  const toggleHaptics = useSinglePress(() => updateSettings({ hapticsEnabled: !hapticsEnabled }));
 
   return (
     <RowGroup>
@@ -45,7 +47,7 @@ export function PreferenceSettings(): ReactElement {
         subtitle="Light taps you can feel"
         leading={<RowIcon icon="pulse" tone="info" />}
         isOn={hapticsEnabled}
-        onChange={(isOn) => updateSettings({ hapticsEnabled: isOn })}
+        onChange={toggleHaptics}
       />
     </RowGroup>
   );

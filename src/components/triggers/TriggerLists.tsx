@@ -33,7 +33,11 @@ export function TriggerLists(): ReactElement {
   }
 
   return (
-    <View className={`gap-3 ${isGuarding ? 'pointer-events-none' : 'pointer-events-auto'}`}>
+    <View
+      // A flattened view would move its native children, and an open form would lose focus.
+      collapsable={false}
+      className={`gap-3 ${isGuarding ? 'pointer-events-none' : 'pointer-events-auto'}`}
+    >
       <Section title="In your check-in" description="Archive any that you’d rather not see.">
         {activeTriggers.length === 0 ? (
           <Notice message="Your list is empty. Add a trigger above, or restore one below." />

@@ -43,6 +43,15 @@ describe('the schedule', () => {
     expect(services.notifications.scheduledTriggers).toEqual([]);
   });
 
+  test('is built after a double tap on the switch', async () => {
+    const { user, services } = await renderApp({ path: '/settings' });
+
+    await user.press(getReminderSwitch());
+    await user.press(getReminderSwitch());
+
+    expect(services.notifications.scheduledTriggers).toEqual(DAILY_TRIGGERS);
+  });
+
   test('skips today, a Sunday, when the check-in is completed', async () => {
     const { services } = await renderWithReminder();
 
@@ -141,6 +150,17 @@ describe('a tap', () => {
 
   test('opens the check-in while the app is running', async () => {
     const { services } = await renderWithReminder({ path: '/settings' });
+
+    await act(async () => services.notifications.tapReminder());
+
+    expect(screen.getByLabelText('Step 1 of 8')).toBeOnTheScreen();
+  });
+
+  test('replaces a check-in left open on the previous day', async () => {
+    const checkIns = [createCheckIn()];
+    const { services } = await renderWithReminder({ path: '/check-in', journal: { checkIns } });
+    expect(screen.queryByLabelText('Step 1 of 8')).not.toBeOnTheScreen();
+    await suspendAppUntil('2027-01-11T20:00:00-08:00');
 
     await act(async () => services.notifications.tapReminder());
 

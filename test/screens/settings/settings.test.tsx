@@ -22,6 +22,15 @@ describe('the Settings tab', () => {
     expect(settingsStore.getData()).toMatchObject(expected);
   });
 
+  test('a double tap changes the haptics switch once', async () => {
+    const { user } = await renderApp({ path: '/settings' });
+
+    await user.press(screen.getByRole('switch', { name: /^Haptics/ }));
+    await user.press(screen.getByRole('switch', { name: /^Haptics/ }));
+
+    expect(screen.getByRole('switch', { name: /^Haptics/ })).not.toBeChecked();
+  });
+
   test.each([
     [null, 'No backup yet'],
     ['2027-01-03T23:30:00-08:00', 'Last backup Jan 3, 2027'],
