@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const COMPACT_MAX_HEIGHT = 700;
+const COMPACT_MIN_FONT_SCALE = 1.5;
 const MIN_ANIMATION_SIZE = 128;
 const MAX_ANIMATION_SIZE = 400;
 const HORIZONTAL_MARGIN = 80;
@@ -18,7 +19,7 @@ export function usePlayerMetrics(): PlayerMetrics {
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const safeHeight = height - insets.top - insets.bottom;
-  const isCompact = safeHeight < COMPACT_MAX_HEIGHT;
+  const isCompact = safeHeight < COMPACT_MAX_HEIGHT || fontScale >= COMPACT_MIN_FONT_SCALE;
   const { fixed, text } = RESERVED_HEIGHTS[isCompact ? 'compact' : 'regular'];
   const availableSize = Math.min(
     safeHeight - fixed - text * fontScale ** 2,

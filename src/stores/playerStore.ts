@@ -5,6 +5,7 @@ import {
   advancePlayback,
   createPlayback,
   endPlayback,
+  isPlaybackOver,
   pausePlayback,
   resumePlayback,
   skipPlaybackStep,
@@ -27,7 +28,7 @@ const MIN_RATED_RUN_MS = 10_000;
 
 type PlayerRequest = {
   toolId: string;
-  /** A line of text to show with the tool's opening step. */
+  /** A sentence to show and speak with the tool's first cue. */
   prompt?: string;
 };
 
@@ -51,8 +52,8 @@ export function useIsSleepToolOpen(): boolean {
   );
 }
 
-function createActiveRun(toolId: string, script: CopingScript): ActiveRun {
-  const playback = createPlayback(createTimeline(script), Date.now());
+function createActiveRun({ toolId, prompt }: PlayerRequest, script: CopingScript): ActiveRun {
+  const playback = createPlayback(createTimeline(script, prompt), Date.now());
   return { record: logCopingRunStart(toolId), script, playback };
 }
 
@@ -63,17 +64,18 @@ function removeAccidentalRun({ record, playback }: ActiveRun): void {
 
 /**
  * Opens the player above every screen, already running unless the tool has several scripts to
- * choose from. A request for the tool that is open continues its run.
+ * choose from. A request for the tool that is open continues its run, unless that run is over.
  */
 export function openPlayer(request: PlayerRequest): void {
   const { request: openRequest, activeRun } = usePlayerStore.getState();
-  if (openRequest?.toolId === request.toolId) return resumePlayer();
+  const isRunOver = activeRun !== null && isPlaybackOver(activeRun.playback);
+  if (openRequest?.toolId === request.toolId && !isRunOver) return resumePlayer();
   if (activeRun) removeAccidentalRun(activeRun);
 
   const [script, ...otherScripts] = getCopingTool(request.toolId).scripts;
   usePlayerStore.setState({
     request,
-    activeRun: script && otherScripts.length === 0 ? createActiveRun(request.toolId, script) : null,
+    activeRun: script && otherScripts.length === 0 ? createActiveRun(request, script) : null,
   });
 }
 
@@ -81,7 +83,7 @@ export function openPlayer(request: PlayerRequest): void {
 export function startScript(script: CopingScript): void {
   const { request, activeRun } = usePlayerStore.getState();
   if (!request || activeRun) return;
-  usePlayerStore.setState({ activeRun: createActiveRun(request.toolId, script) });
+  usePlayerStore.setState({ activeRun: createActiveRun(request, script) });
 }
 
 export function closePlayer(): void {

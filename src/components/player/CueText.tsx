@@ -12,17 +12,18 @@ type Props = { cue: Cue; isDim: boolean; isCompact: boolean };
 
 export function CueText({ cue, isDim, isCompact }: Props): ReactElement {
   const today = useToday();
+  const titleVariant = isCompact ? 'heading' : 'title';
   const titleColor = isDim ? 'foregroundSecondary' : 'foreground';
 
   return (
     <View className={`w-full max-w-96 gap-2 ${isCompact ? 'min-h-26' : 'min-h-30'}`}>
       <Text
         role="heading"
-        variant={isCompact ? 'heading' : 'title'}
+        variant={cue.prompt ? 'section' : titleVariant}
         color={titleColor}
         className="text-center"
       >
-        {cue.title}
+        {cue.prompt ?? cue.title}
       </Text>
       <FadeInView key={cue.text}>
         <Text color={isDim ? 'foregroundMuted' : 'foregroundSecondary'} className="text-center">

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
 import { ButtonRow } from '@/src/components/ui/ButtonRow';
-import { Notice } from '@/src/components/ui/Notice';
 import { Text } from '@/src/components/ui/Text';
 import { useCueFeedback } from '@/src/hooks/useCueFeedback';
 import { usePlaybackTimer } from '@/src/hooks/usePlaybackTimer';
@@ -31,16 +30,10 @@ import { ToolAnimation } from './ToolAnimation';
 type Props = {
   tool: CopingTool;
   activeRun: ActiveRun;
-  prompt?: string;
   isScreenReaderEnabled: boolean;
 };
 
-export function PlaybackView({
-  tool,
-  activeRun,
-  prompt,
-  isScreenReaderEnabled,
-}: Props): ReactElement {
+export function PlaybackView({ tool, activeRun, isScreenReaderEnabled }: Props): ReactElement {
   const { playback } = activeRun;
   const { timeline, elapsedMs } = playback;
   const cue = getCueAt(timeline, elapsedMs);
@@ -71,9 +64,6 @@ export function PlaybackView({
       }
     >
       {isPlaying && <KeepAwake />}
-      {prompt && cue.stepIndex === 0 ? (
-        <Notice icon="bulb" tone="caution" message={prompt} />
-      ) : null}
       <View className={`grow items-center justify-center ${isCompact ? 'gap-3' : 'gap-8'}`}>
         <ToolAnimation tool={tool} activeRun={activeRun} cue={cue} size={animationSize} />
         <CueText cue={cue} isDim={isDim} isCompact={isCompact} />

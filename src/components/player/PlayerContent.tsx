@@ -8,7 +8,7 @@ import { ClosingView } from './ClosingView';
 import { PlaybackView } from './PlaybackView';
 import { ScriptChoiceView } from './ScriptChoiceView';
 
-type Props = { tool: CopingTool; prompt?: string; isScreenReaderEnabled: boolean };
+type Props = { tool: CopingTool; isScreenReaderEnabled: boolean };
 
 export function PlayerContent(props: Props): ReactElement {
   const { tool, isScreenReaderEnabled } = props;

@@ -18,7 +18,12 @@ export function PlayerIntro({ tool, title, text }: Props): ReactElement {
     <View className="grow justify-center gap-2 pb-3">
       {!isCompact && (
         <View className={`pb-5 ${isDim ? 'opacity-50' : 'opacity-100'}`}>
-          <Illustration icon={isDim ? tool.icon : undefined} tone={tool.tone} height={180} />
+          {/* In the `caution` tone the hills and sun would look like a desert, a common trigger. */}
+          <Illustration
+            icon={isDim ? tool.icon : undefined}
+            tone={isDim ? 'info' : 'primary'}
+            height={180}
+          />
         </View>
       )}
       <Text

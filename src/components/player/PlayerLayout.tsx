@@ -13,7 +13,11 @@ type Props = Omit<ScreenLayoutProps, 'header'> & { title: string; headerAction?:
 export function PlayerLayout({ title, headerAction, ...layoutProps }: Props): ReactElement {
   const isGuarding = useDoubleTapGuard();
   return (
-    <View className={`flex-1 ${isGuarding ? 'pointer-events-none' : 'pointer-events-auto'}`}>
+    <View
+      // A flattened view would move its native children when the guard lifts.
+      collapsable={false}
+      className={`flex-1 ${isGuarding ? 'pointer-events-none' : 'pointer-events-auto'}`}
+    >
       <ScreenLayout
         header={
           <ScreenHeader

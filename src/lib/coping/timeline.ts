@@ -16,6 +16,8 @@ type CueContent = {
   breathPhase?: BreathPhase;
   focus?: GuidanceStep['focus'];
   showsDate?: boolean;
+  /** A sentence that is shown and spoken instead of `title`. */
+  prompt?: string;
 };
 
 /** One instruction. It is current from `startMs`, inclusive, to `endMs`, exclusive. */
@@ -68,8 +70,8 @@ function expandGuidanceStep(step: GuidanceStep, initialLevel: number): CueConten
   });
 }
 
-/** Flattens the steps of `script` into contiguous cues. */
-export function createTimeline(script: CopingScript): Timeline {
+/** Flattens the steps of `script` into contiguous cues. `prompt` is added to the first cue. */
+export function createTimeline(script: CopingScript, prompt?: string): Timeline {
   const cues: Cue[] = [];
   let durationMs = 0;
   // Breathing has its own animation, so the tool's animation resumes at the level it last had.
@@ -89,6 +91,9 @@ export function createTimeline(script: CopingScript): Timeline {
       cues.push({ ...content, startMs, endMs: durationMs, stepIndex, indexInStep, stepCueCount });
     });
   });
+
+  const [firstCue] = cues;
+  if (firstCue && prompt) cues[0] = { ...firstCue, prompt, speech: `${prompt} ${firstCue.text}` };
   return { cues, durationMs };
 }
 

@@ -37,7 +37,7 @@ export function CopingTab(): ReactElement {
           <ListRow
             title="Tolerance break"
             subtitle="Set a goal and go day by day"
-            leading={<IconTile icon="calendar" />}
+            leading={<IconTile icon="hourglass" />}
             onPress={() => navigation.navigate('ToleranceBreak')}
           />
         </RowGroup>
@@ -48,7 +48,7 @@ export function CopingTab(): ReactElement {
           <ListRow
             title="Emergency card"
             subtitle="Tell others how to help you"
-            leading={<IconTile icon="id-card" tone="caution" />}
+            leading={<IconTile icon="id-card" tone="info" />}
             onPress={() => navigation.navigate('EmergencyCard')}
           />
         </RowGroup>

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Speech from 'expo-speech';
 
+import { PALETTES } from '@/src/constants/theme';
 import * as timelineModule from '@/src/lib/coping/timeline';
 import { copingRunStore } from '@/src/stores/copingRunStore';
 import { openPlayer } from '@/src/stores/playerStore';
@@ -80,6 +81,24 @@ describe('guidance', () => {
     await act(async () => openPlayer({ toolId: 'urge-surfing', prompt: 'Drink some water.' }));
 
     expect(screen.getByText('Drink some water.')).toBeOnTheScreen();
+  });
+
+  test('announces the craving prompt', async () => {
+    const { services } = await renderApp({ fakeOptions: { screenReader: 'on' } });
+
+    await act(async () => openPlayer({ toolId: 'urge-surfing', prompt: 'Drink some water.' }));
+
+    expect(services.screenReader.announcements.at(-1)).toBe(
+      'Drink some water. Your eyes can stay open, and you can stop any time.',
+    );
+  });
+
+  test('a sleep tool darkens the crisis bar in the light theme', async () => {
+    const { user } = await renderApp({ path: '/coping', settings: { theme: 'light' } });
+
+    await user.press(getButton(/^After a nightmare/));
+
+    expect(screen.getByText('Call')).toHaveStyle({ color: PALETTES.dark.danger });
   });
 
   test('shows today’s date after a nightmare', async () => {
@@ -224,6 +243,14 @@ describe('the last screen', () => {
     await pressDialogButton(user, 'Close');
 
     expect(copingRunStore.getData()).toMatchObject([{ completed: true }]);
+  });
+
+  test('Breathe Now logs a new run once the last one is finished', async () => {
+    const { user } = await renderFinishedBreathing();
+
+    await user.press(getButton('Breathe Now'));
+
+    expect(copingRunStore.getData()).toMatchObject([{ completed: true }, { completed: false }]);
   });
 
   test.each(['Better', 'Same', 'Worse'])('%s is stored with the run', async (label) => {
