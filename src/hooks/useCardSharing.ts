@@ -5,11 +5,13 @@ import { captureRef } from 'react-native-view-shot';
 import { createCardHtml } from '@/src/lib/emergencyCard/createCardHtml';
 import type { CardContent } from '@/src/lib/emergencyCard/getCardContent';
 
+import { useExclusiveTask } from './useExclusiveTask';
 import { useServices } from './useServices';
 
 const FILE_BASE_NAME = 'emergency-card';
+const CARD_FORMATS = ['image', 'pdf'] as const;
 
-export type CardFormat = 'image' | 'pdf';
+export type CardFormat = (typeof CARD_FORMATS)[number];
 
 type CardSharing = {
   /** The format that is being prepared or is in the share sheet. */
@@ -21,10 +23,10 @@ type CardSharing = {
 /** `cardRef` is the opaque view that shows `content`; the image is a capture of it. */
 export function useCardSharing(content: CardContent, cardRef: RefObject<View | null>): CardSharing {
   const { fileSharing, pdfPrinter } = useServices();
-  const [pendingFormat, setPendingFormat] = useState<CardFormat | null>(null);
   const [failedFormat, setFailedFormat] = useState<CardFormat | null>(null);
 
   async function shareImage(): Promise<void> {
+    setFailedFormat(null);
     const contents = await captureRef(cardRef, {
       format: 'png',
       // The library's temporary files are outside the cache, where the app could not remove them.
@@ -41,19 +43,21 @@ export function useCardSharing(content: CardContent, cardRef: RefObject<View | n
   }
 
   function sharePdf(): Promise<void> {
+    setFailedFormat(null);
     return pdfPrinter.sharePdf({
       fileName: `${FILE_BASE_NAME}.pdf`,
       html: createCardHtml(content),
     });
   }
 
+  const tasks = {
+    image: useExclusiveTask(shareImage, () => setFailedFormat('image')),
+    pdf: useExclusiveTask(sharePdf, () => setFailedFormat('pdf')),
+  };
+  const pendingFormat = CARD_FORMATS.find((format) => tasks[format].isRunning) ?? null;
+
   function shareCard(format: CardFormat): void {
-    if (pendingFormat !== null) return;
-    setPendingFormat(format);
-    setFailedFormat(null);
-    void (format === 'image' ? shareImage() : sharePdf())
-      .catch(() => setFailedFormat(format))
-      .finally(() => setPendingFormat(null));
+    if (pendingFormat === null) tasks[format].startTask();
   }
 
   return { pendingFormat, failedFormat, shareCard };

@@ -5,8 +5,8 @@ import { captureRef } from 'react-native-view-shot';
 import { PALETTES } from '@/src/constants/theme';
 import { EMPTY_EMERGENCY_CARD } from '@/src/types/emergencyCard';
 import { getButton } from '@/test/support/queries';
-import { pressAndroidBack } from '@/test/support/renderApp';
-import { pressButtons, renderSubScreen } from '@/test/support/subScreens';
+import { openLink, pressAndroidBack } from '@/test/support/renderApp';
+import { pressButtons, renderSubScreen, swipeBack } from '@/test/support/subScreens';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
@@ -124,6 +124,15 @@ test('further taps share nothing while a share is pending', async () => {
   expect(services.pdfPrinter.sharedDocuments).toEqual([]);
 });
 
+test('a double tap shares once, even if the share sheet resolves at once', async () => {
+  const { user, services } = await renderCard({ name: 'Sam' });
+
+  await user.press(getButton('Share PDF'));
+  await user.press(getButton('Share PDF'));
+
+  expect(services.pdfPrinter.sharedDocuments).toHaveLength(1);
+});
+
 test.each([
   ['Share image', { share: 'failed' }, /^Couldn’t share the image/],
   ['Share PDF', { print: 'failed' }, /^Couldn’t share the PDF/],
@@ -135,6 +144,26 @@ test.each([
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(getButton(buttonName)).toBeEnabled();
 });
+
+test('a link leaves the editor', async () => {
+  const { user } = await renderCard({ name: 'Sam' });
+  await pressButtons(user, 'Edit card');
+
+  await openLink('/coping');
+
+  expect(getButton(/^Box breathing/)).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'ios') {
+  test('a back swipe leaves the editor for the preview', async () => {
+    const { user } = await renderCard({ name: 'Sam' });
+    await pressButtons(user, 'Edit card');
+
+    await swipeBack();
+
+    expect(getButton('Share image')).toBeOnTheScreen();
+  });
+}
 
 if (Platform.OS === 'android') {
   test('the back button leaves the editor for the preview', async () => {

@@ -11,7 +11,7 @@ import {
 } from '@/test/support/factories';
 import { getButton, queryButton } from '@/test/support/queries';
 import { pressAndroidBack, renderApp, suspendAppUntil } from '@/test/support/renderApp';
-import { pressButtons, renderSubScreen } from '@/test/support/subScreens';
+import { pressButtons, renderSubScreen, swipeBack } from '@/test/support/subScreens';
 
 const dayFourBreak = createBreak({ startDate: '2027-01-07', checkedDays: ['2027-01-07'] });
 const endedBreak = createBreak({ startDate: '2027-01-01', status: 'ended', endedAt: NOW });
@@ -107,6 +107,15 @@ describe('an active break', () => {
     expect(screen.getByText('0/7')).toBeOnTheScreen();
   });
 
+  test('a double tap on a day leaves it checked', async () => {
+    const { user } = await renderBreaks(dayFourBreak);
+
+    await user.press(getDay('Yesterday'));
+    await user.press(getDay('Yesterday'));
+
+    expect(getDay('Yesterday')).toBeChecked();
+  });
+
   test('a future day cannot be checked', async () => {
     await renderBreaks(dayFourBreak);
 
@@ -177,6 +186,22 @@ describe('finishing', () => {
     expect(getButton('Jan 7 – Jan 10, 2027, Ended · 1 of 7 days checked')).toBeOnTheScreen();
   });
 
+  test('End mentions lower tolerance after days that were never checked', async () => {
+    const { user } = await renderBreaks({ ...dayFourBreak, checkedDays: [] });
+
+    await pressButtons(user, 'Break options', /^End,/, 'End break');
+
+    expect(screen.getByText('Your tolerance may be lower now')).toBeOnTheScreen();
+  });
+
+  test('End on the first day, with no check, does not mention tolerance', async () => {
+    const { user } = await renderBreaks(createBreak({ startDate: '2027-01-10', checkedDays: [] }));
+
+    await pressButtons(user, 'Break options', /^End,/, 'End break');
+
+    expect(screen.queryByText('Your tolerance may be lower now')).not.toBeOnTheScreen();
+  });
+
   test('Reset starts again today and keeps the old break', async () => {
     const { user } = await renderBreaks({ ...dayFourBreak, goalDays: 14 });
 
@@ -219,6 +244,17 @@ describe('a past break', () => {
 
     expect(screen.getByText(/need 5 check-ins on each side/)).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'ios') {
+    test('a back swipe returns to the history', async () => {
+      const { user } = await renderBreaks(endedBreak);
+      await pressButtons(user, /^Past breaks/, /^Jan 1 –/);
+
+      await swipeBack();
+
+      expect(screen.getByRole('heading', { name: 'Past breaks' })).toBeOnTheScreen();
+    });
+  }
 
   test('can be deleted', async () => {
     const { user } = await renderBreaks(endedBreak);

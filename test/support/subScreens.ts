@@ -1,3 +1,5 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { DOUBLE_TAP_WINDOW_MS } from '@/src/hooks/useDoubleTapGuard';
 
 import { getButton } from './queries';
@@ -8,6 +10,14 @@ export async function renderSubScreen(options: Parameters<typeof renderApp>[0]) 
   const app = await renderApp(options);
   await advanceTime(DOUBLE_TAP_WINDOW_MS);
   return app;
+}
+
+/** Sends the event of an iOS back swipe, which depends on whether the top route prevents removal. */
+export async function swipeBack() {
+  const topRoute = screen.UNSAFE_root.findAll(({ props }) => props.onNativeDismissCancelled).at(-1);
+  const eventName = topRoute.props.preventNativeDismiss ? 'nativeDismissCancelled' : 'dismissed';
+  fireEvent(topRoute, eventName, { nativeEvent: { dismissCount: 1 } });
+  await advanceTime(DOUBLE_TAP_WINDOW_MS);
 }
 
 /** Presses each button in turn, and waits out the guard of the view or dialog that it opens. */

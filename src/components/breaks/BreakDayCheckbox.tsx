@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
+import { useSinglePress } from '@/src/hooks/useSinglePress';
 import { formatRelativeDate } from '@/src/lib/dates/formatDates';
 
 type Props = {
@@ -25,6 +26,7 @@ function getCircleClass({ date, today, isChecked, isDisabled }: Props): string {
 export function BreakDayCheckbox(props: Props): ReactElement {
   const { date, today, isChecked, isDisabled, onChange } = props;
   const isToday = date === today;
+  const toggleCheck = useSinglePress(() => onChange(!isChecked));
 
   return (
     <Touchable
@@ -32,7 +34,7 @@ export function BreakDayCheckbox(props: Props): ReactElement {
       aria-label={formatRelativeDate(date, today)}
       aria-checked={isChecked}
       disabled={isDisabled}
-      onPress={() => onChange(!isChecked)}
+      onPress={toggleCheck}
       className="items-center gap-1.5 py-1"
     >
       <Text

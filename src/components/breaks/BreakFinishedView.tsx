@@ -5,8 +5,9 @@ import { Button } from '@/src/components/ui/Button';
 import { Illustration } from '@/src/components/ui/Illustration';
 import { SubScreen } from '@/src/components/ui/SubScreen';
 import { Text } from '@/src/components/ui/Text';
-import { formatCheckedDays } from '@/src/lib/breaks/breakProgress';
+import { formatCheckedDays, hasElapsedDays } from '@/src/lib/breaks/breakProgress';
 import { saveDayCheck } from '@/src/stores/breakStore';
+import { useToday } from '@/src/stores/clockStore';
 import type { ToleranceBreak } from '@/src/types/toleranceBreak';
 
 import { BreakComparisonSection } from './BreakComparisonSection';
@@ -28,8 +29,9 @@ export function BreakFinishedView({
   lastCheckedDate,
   onClose,
 }: Props): ReactElement {
+  const today = useToday();
   const isCompleted = finishedBreak.status === 'completed';
-  const hasCheckedDays = finishedBreak.checkedDays.length > 0;
+  const hasDays = hasElapsedDays(finishedBreak, today);
 
   function undoCheck(date: string): void {
     saveDayCheck(finishedBreak, { date, isChecked: false });
@@ -52,7 +54,7 @@ export function BreakFinishedView({
           {formatCheckedDays(finishedBreak)}
         </Text>
       </View>
-      {hasCheckedDays && <LowerToleranceNotice />}
+      {hasDays && <LowerToleranceNotice />}
       {lastCheckedDate !== undefined && (
         <Button
           label="Undo last check"
@@ -62,7 +64,7 @@ export function BreakFinishedView({
           onPress={() => undoCheck(lastCheckedDate)}
         />
       )}
-      {hasCheckedDays && <BreakComparisonSection toleranceBreak={finishedBreak} />}
+      {hasDays && <BreakComparisonSection toleranceBreak={finishedBreak} />}
     </SubScreen>
   );
 }

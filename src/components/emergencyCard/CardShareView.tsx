@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import type { View } from 'react-native';
+import { useWindowDimensions, type View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
 import { ButtonRow } from '@/src/components/ui/ButtonRow';
@@ -17,9 +17,13 @@ const SHARE_ERRORS: Record<CardFormat, string> = {
   pdf: 'Couldn’t share the PDF. Try again, or share the image.',
 };
 
+/** Below this window width, an icon would stack the two buttons over half of the card. */
+const MIN_ICON_WINDOW_WIDTH = 360;
+
 type Props = { content: CardContent; onEdit: () => void };
 
 export function CardShareView({ content, onEdit }: Props): ReactElement {
+  const { width } = useWindowDimensions();
   const cardRef = useRef<View>(null);
   const { pendingFormat, failedFormat, shareCard } = useCardSharing(content, cardRef);
 
@@ -39,7 +43,7 @@ export function CardShareView({ content, onEdit }: Props): ReactElement {
             />
             <Button
               label="Share image"
-              icon="share-outline"
+              icon={width < MIN_ICON_WINDOW_WIDTH ? undefined : 'share-outline'}
               isBusy={pendingFormat === 'image'}
               onPress={() => shareCard('image')}
             />

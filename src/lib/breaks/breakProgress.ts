@@ -7,6 +7,11 @@ export function getDayNumber(startDate: string, date: string): number {
   return toDayIndex(date) - toDayIndex(startDate) + 1;
 }
 
+/** Returns true if a day is checked or day 1 has passed, since a user may never check a day. */
+export function hasElapsedDays({ checkedDays, startDate }: ToleranceBreak, today: string): boolean {
+  return checkedDays.length > 0 || startDate < today;
+}
+
 /** Returns the checked days as a share of the goal, from 0 to 1. */
 export function getBreakProgress({ checkedDays, goalDays }: ToleranceBreak): number {
   return Math.min(checkedDays.length / goalDays, 1);

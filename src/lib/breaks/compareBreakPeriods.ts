@@ -1,7 +1,6 @@
-import { getSeverity } from '@/src/lib/checkIns/severity';
-import { addDaysToDate, createTrailingRange, isDateInRange } from '@/src/lib/dates/dayIndex';
+import { addDaysToDate, createTrailingRange } from '@/src/lib/dates/dayIndex';
+import { selectRatedDays, type RatedDay } from '@/src/lib/insights/selectRecords';
 import type { CheckIn } from '@/src/types/checkIn';
-import type { DateRange } from '@/src/types/common';
 import type { ToleranceBreak } from '@/src/types/toleranceBreak';
 
 import { getBreakRange } from './getBreakRange';
@@ -27,11 +26,14 @@ export function compareBreakPeriods(
   today: string,
 ): BreakComparison {
   const baselineEndDate = addDaysToDate(toleranceBreak.startDate, -1);
-  const before = selectCheckIns(checkIns, createTrailingRange(baselineEndDate, BASELINE_DAY_COUNT));
+  const before = selectRatedDays(
+    checkIns,
+    createTrailingRange(baselineEndDate, BASELINE_DAY_COUNT),
+  );
   const breakRange = getBreakRange(toleranceBreak, today);
-  const during = breakRange ? selectCheckIns(checkIns, breakRange) : [];
+  const during = breakRange ? selectRatedDays(checkIns, breakRange) : [];
 
-  function compareMeasure(getValue: (checkIn: CheckIn) => number | null): MeasureComparison {
+  function compareMeasure(getValue: (day: RatedDay) => number | null): MeasureComparison {
     const beforeValues = before.map(getValue).filter((value) => value !== null);
     const duringValues = during.map(getValue).filter((value) => value !== null);
     const isComparable =
@@ -43,14 +45,10 @@ export function compareBreakPeriods(
   }
 
   return {
-    severity: compareMeasure(getSeverity),
-    sleepHours: compareMeasure((checkIn) => checkIn.sleepHours),
-    sleepQuality: compareMeasure((checkIn) => checkIn.sleepQuality),
+    severity: compareMeasure(({ severity }) => severity),
+    sleepHours: compareMeasure(({ checkIn }) => checkIn.sleepHours),
+    sleepQuality: compareMeasure(({ checkIn }) => checkIn.sleepQuality),
   };
-}
-
-function selectCheckIns(checkIns: CheckIn[], range: DateRange): CheckIn[] {
-  return checkIns.filter(({ status, date }) => status === 'complete' && isDateInRange(date, range));
 }
 
 function summarizeValues(values: number[], isComparable: boolean): PeriodMean {
