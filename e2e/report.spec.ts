@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { createScenarioJournal } from '@/dev/scenarios/createScenarioValues';
 import { CONDITIONS } from '@/src/constants/content';
 import { createReport } from '@/src/lib/reports/createReport';
+import { MAX_REPORT_TEXT_LENGTH } from '@/src/types/report';
 
 import { openApp } from './support/openApp';
 import { printPdf } from './support/printPdf';
@@ -35,6 +36,25 @@ test('page one of the sample report holds the summary', async ({ page }) => {
   );
 });
 
+test('the longest questions and notes leave the summary on page one of three', async ({ page }) => {
+  const text = 'I wake up at three on most nights. '.repeat(60).slice(0, MAX_REPORT_TEXT_LENGTH);
+
+  const html = renderReport({ providerQuestions: text, providerNotes: text });
+  const { pageTexts } = await printPdf(page, html);
+
+  expect(pageTexts.map((pageText) => pageText.includes('Sleep and mood'))).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
+
+test('questions that are taller than a page start on page one', async ({ page }) => {
+  const html = renderReport({ providerQuestions: 'Why?\n'.repeat(70) });
+
+  expect((await printPdf(page, html)).pageTexts[0]).toContain('Why?');
+});
+
 test('90 days of the sample journal print on three pages', async ({ page }) => {
   const { pageTexts } = await printPdf(page, renderReport({ providerNotes: 'A new job.' }));
 
@@ -46,7 +66,10 @@ test('90 days with every condition, many products and daily panic fit three page
 }) => {
   const { products, sessions } = createScenarioJournal('large', TODAY);
   const records = {
-    products: products.map((product, index) => ({ ...product, strain: `Strain ${index}` })),
+    products: products.map((product, index) => ({
+      ...product,
+      strain: `Granddaddy Purple Live Rosin ${index}`,
+    })),
     sessions: sessions.map((session, index) => ({
       ...session,
       productId: products[index % 41].id,
@@ -55,7 +78,10 @@ test('90 days with every condition, many products and daily panic fit three page
     })),
   };
 
-  const { pageTexts } = await printPdf(page, renderReport({}, records));
+  const { pageTexts } = await printPdf(
+    page,
+    renderReport({ providerNotes: 'A new job.' }, records),
+  );
 
   expect(pageTexts.length).toBeLessThanOrEqual(3);
 });

@@ -6,7 +6,7 @@ import { Text } from '@/src/components/ui/Text';
 import { TYPE_SCALE } from '@/src/constants/theme';
 import { useChartAxisStyle } from '@/src/hooks/useChartAxisStyle';
 import { useTheme } from '@/src/hooks/useTheme';
-import { listTicks } from '@/src/lib/insights/chartAxes';
+import { listHorizontalTicks } from '@/src/lib/insights/chartAxes';
 import { formatInteger } from '@/src/lib/text/formatNumbers';
 
 import { BarLabel } from './BarLabel';
@@ -55,7 +55,7 @@ export function BarChart({ bars, maxValue, axisTitle }: Props): ReactElement {
             domain={{ x: [0, maxValue] }}
             xAxis={{
               ...axisStyle,
-              tickValues: listTicks(maxValue),
+              tickValues: listHorizontalTicks(maxValue),
               lineWidth: 0,
               formatXLabel: formatInteger,
             }}

@@ -49,8 +49,8 @@ export function InsightCards({ rangePreset, onShowAll }: Props): ReactElement {
       {whatHelpsCard}
       <NextDayCard insights={insights} />
       <ConditionCountsCard counts={conditionCounts} totalSessionCount={sessionCount} />
-      <WeeklyUseCard records={records} />
-      <TriggersCard records={records} />
+      <WeeklyUseCard insights={insights} records={records} />
+      <TriggersCard days={insights.days} />
     </>
   );
 }

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { ProgressBar } from '@/src/components/ui/ProgressBar';
 import { Text } from '@/src/components/ui/Text';
-import type { RangeRecords } from '@/src/hooks/useRangeRecords';
 import { compareTriggers, type TriggerComparison } from '@/src/lib/insights/compareTriggers';
 import { describeTriggerComparison, describeTriggers } from '@/src/lib/insights/describeInsights';
 import { getComparisonEvidence, MIN_GROUP_DAY_COUNT } from '@/src/lib/insights/evidence';
+import type { RatedDay } from '@/src/lib/insights/selectRecords';
 import { formatCount } from '@/src/lib/text/formatNumbers';
 import { useTriggers } from '@/src/stores/triggerStore';
 
@@ -17,8 +17,8 @@ function isComparable({ withTrigger, withoutTrigger }: TriggerComparison): boole
   return getComparisonEvidence(withTrigger, withoutTrigger) !== 'insufficient';
 }
 
-export function TriggersCard({ records }: { records: RangeRecords }): ReactElement {
-  const comparisons = compareTriggers(records.checkIns, useTriggers(), records.range);
+export function TriggersCard({ days }: { days: RatedDay[] }): ReactElement {
+  const comparisons = compareTriggers(days, useTriggers());
 
   return (
     <ChartCard title="Triggers" summary={describeTriggers(comparisons)}>

@@ -3,19 +3,23 @@ import type { ReactElement } from 'react';
 import type { RangeRecords } from '@/src/hooks/useRangeRecords';
 import { createTrailingRange } from '@/src/lib/dates/dayIndex';
 import { createDateAxis } from '@/src/lib/insights/chartAxes';
+import type { Insights } from '@/src/lib/insights/computeInsights';
 import { computeWeeklyUse } from '@/src/lib/insights/computeWeeklyUse';
 import { describeUsePeriods, describeWeeklyUse } from '@/src/lib/insights/describeInsights';
 import { MIN_USE_WEEK_COUNT } from '@/src/lib/insights/evidence';
+import { getTrackedRange } from '@/src/lib/insights/selectRecords';
 import { DAYS_PER_WEEK, formatBucketMean } from '@/src/lib/insights/weekBuckets';
 import { useToday } from '@/src/stores/clockStore';
 
 import { ChartCard } from './ChartCard';
 import { WeeklyUseChart } from './WeeklyUseChart';
 
-export function WeeklyUseCard({ records }: { records: RangeRecords }): ReactElement {
+type Props = { insights: Insights; records: RangeRecords };
+
+export function WeeklyUseCard({ insights, records }: Props): ReactElement {
   const today = useToday();
   const { checkIns, sessions, range } = records;
-  const weeklyUse = computeWeeklyUse(checkIns, sessions, range);
+  const weeklyUse = computeWeeklyUse(insights, getTrackedRange(checkIns, sessions, range));
   const { periods, weekCount, periodWeekCount } = weeklyUse;
   const hasChart = weekCount >= MIN_USE_WEEK_COUNT;
   const coveredRange = createTrailingRange(range.endDate, weekCount * DAYS_PER_WEEK);

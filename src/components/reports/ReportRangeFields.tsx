@@ -9,7 +9,7 @@ import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { useDateTimePicker } from '@/src/hooks/useDateTimePicker';
 import { formatFullDate } from '@/src/lib/dates/formatDates';
 import { toLocalDate } from '@/src/lib/dates/localDate';
-import { formatReportRange, getRangeError, getReportRange } from '@/src/lib/reports/reportRange';
+import { formatDateRange, getRangeError, getReportRange } from '@/src/lib/reports/reportRange';
 import { useToday } from '@/src/stores/clockStore';
 import { updateReportFields, useReportFields } from '@/src/stores/reportStore';
 import type { DateRange } from '@/src/types/common';
@@ -40,14 +40,14 @@ export function ReportRangeFields({ error }: { error?: string }): ReactElement {
       maximumDate: parseISO(today),
     });
     if (!value) return;
-    const { startDate, endDate } = { ...range, [bound]: toLocalDate(value) };
-    updateReportFields({ lastRangeStart: startDate, lastRangeEnd: endDate });
+    const nextRange = { ...range, [bound]: toLocalDate(value) };
+    updateReportFields({ lastRangeStart: nextRange.startDate, lastRangeEnd: nextRange.endDate });
   }
 
   return (
     <Section
       title="Dates"
-      description={isCustom ? 'Both days are included' : formatReportRange(range)}
+      description={isCustom ? 'Both days are included' : formatDateRange(range)}
     >
       <SegmentedControl
         label="Date range"

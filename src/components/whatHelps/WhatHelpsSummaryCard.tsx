@@ -6,28 +6,20 @@ import { Button } from '@/src/components/ui/Button';
 import type { RangeRecords } from '@/src/hooks/useRangeRecords';
 import type { ConditionCount } from '@/src/lib/insights/countConditions';
 import type { RangePreset } from '@/src/lib/insights/rangePresets';
-import { selectSessions } from '@/src/lib/insights/selectRecords';
-import { computeWhatHelps } from '@/src/lib/whatHelps/computeWhatHelps';
+import { summarizeWhatHelps } from '@/src/lib/whatHelps/summarizeWhatHelps';
 
 import { WhatHelpsSummaryRow } from './WhatHelpsSummaryRow';
 
-const MAX_CONDITION_COUNT = 3;
-
 type Props = { records: RangeRecords; conditionCounts: ConditionCount[]; rangePreset: RangePreset };
 
-/** Shows the first product row of each of the most frequent conditions. */
 export function WhatHelpsSummaryCard({
   records,
   conditionCounts,
   rangePreset,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const { products, range } = records;
-  const sessions = selectSessions(records.sessions, range);
-  const summaries = conditionCounts.slice(0, MAX_CONDITION_COUNT).flatMap(({ conditionId }) => {
-    const [row] = computeWhatHelps(sessions, products, { conditionId, range, grouping: 'product' });
-    return row ? { conditionId, row } : [];
-  });
+  const { sessions, products, range } = records;
+  const summaries = summarizeWhatHelps(sessions, products, range, conditionCounts);
 
   function openWhatHelps(conditionId?: string): void {
     navigation.navigate('WhatHelps', { conditionId, rangePreset });

@@ -1,10 +1,8 @@
-import type { CheckIn } from '@/src/types/checkIn';
-import type { DateRange } from '@/src/types/common';
 import type { TriggerOption } from '@/src/types/trigger';
 
 import { countIds } from './countIds';
 import { summarizeDays, type DayGroup } from './dayGroups';
-import { selectRatedDays, type RatedDay } from './selectRecords';
+import type { RatedDay } from './selectRecords';
 
 const MAX_TRIGGER_COUNT = 5;
 
@@ -17,26 +15,28 @@ export type TriggerComparison = {
 };
 
 /**
- * Returns the `maxTriggerCount` most frequent triggers in `range`, most frequent first, each with
+ * Returns the `maxTriggerCount` most frequent triggers of `days`, most frequent first, each with
  * the rated days that list it and those that do not. Ids that are not in `triggers` are skipped.
  */
 export function compareTriggers(
-  checkIns: CheckIn[],
+  days: RatedDay[],
   triggers: TriggerOption[],
-  range: DateRange,
   maxTriggerCount = MAX_TRIGGER_COUNT,
 ): TriggerComparison[] {
-  const days = selectRatedDays(checkIns, range);
   return countIds(days, ({ checkIn }) => checkIn.triggerIds)
     .flatMap(({ id }) => triggers.find((trigger) => trigger.id === id) ?? [])
     .slice(0, maxTriggerCount)
     .map(({ id, label }) => {
-      const hasTrigger = ({ checkIn }: RatedDay): boolean => checkIn.triggerIds.includes(id);
+      const daysWithTrigger: RatedDay[] = [];
+      const otherDays: RatedDay[] = [];
+      days.forEach((day) =>
+        (day.checkIn.triggerIds.includes(id) ? daysWithTrigger : otherDays).push(day),
+      );
       return {
         triggerId: id,
         label,
-        withTrigger: summarizeDays(days.filter(hasTrigger)),
-        withoutTrigger: summarizeDays(days.filter((day) => !hasTrigger(day))),
+        withTrigger: summarizeDays(daysWithTrigger),
+        withoutTrigger: summarizeDays(otherDays),
       };
     });
 }

@@ -1,7 +1,6 @@
-import { mean } from 'simple-statistics';
-
 import { CLUSTER_IDS, type ClusterId } from '@/src/types/checkIn';
 
+import { computeMean } from './computeMean';
 import type { RatedDay } from './selectRecords';
 
 export type ClusterMeans = Record<ClusterId, number>;
@@ -9,14 +8,14 @@ export type ClusterMeans = Record<ClusterId, number>;
 /** Returns the mean rating (0–4) of each cluster, or null if `days` is empty. */
 export function computeClusterMeans(days: RatedDay[]): ClusterMeans | null {
   if (days.length === 0) return null;
-  const computeMean = (clusterId: ClusterId): number =>
-    mean(days.map(({ checkIn }) => checkIn[clusterId] ?? 0));
+  const computeClusterMean = (clusterId: ClusterId): number =>
+    computeMean(days, ({ checkIn }) => checkIn[clusterId] ?? 0);
 
   return {
-    intrusion: computeMean('intrusion'),
-    avoidance: computeMean('avoidance'),
-    moodThinking: computeMean('moodThinking'),
-    alertness: computeMean('alertness'),
+    intrusion: computeClusterMean('intrusion'),
+    avoidance: computeClusterMean('avoidance'),
+    moodThinking: computeClusterMean('moodThinking'),
+    alertness: computeClusterMean('alertness'),
   };
 }
 

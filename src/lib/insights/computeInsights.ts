@@ -1,4 +1,4 @@
-import { addDaysToDate } from '@/src/lib/dates/dayIndex';
+import { addDaysToDate, toDayIndex } from '@/src/lib/dates/dayIndex';
 import type { CheckIn } from '@/src/types/checkIn';
 import type { DateRange } from '@/src/types/common';
 import type { Session } from '@/src/types/session';
@@ -9,9 +9,18 @@ import { computeSleep, type SleepInsights } from './computeSleep';
 import { computeTrend, MOVING_AVERAGE_DAY_COUNT, type TrendPoint } from './computeTrend';
 import { countConditions, type ConditionCount } from './countConditions';
 import { summarizeDays } from './dayGroups';
-import { selectRatedDays, selectSessions } from './selectRecords';
+import {
+  listSessionDays,
+  selectRatedDays,
+  selectSessions,
+  type RatedDay,
+  type SessionDay,
+} from './selectRecords';
 
 export interface Insights extends SleepInsights, NextDayInsights {
+  /** The days of the range with a complete check-in, and those with a session. Both ascend. */
+  days: RatedDay[];
+  sessionDays: SessionDay[];
   /** One point per complete check-in, in ascending order. */
   trend: TrendPoint[];
   /** Null if the range has no complete check-in, as is `clusterMeans`. */
@@ -36,15 +45,19 @@ export function computeInsights(
   };
   const lookbackDays = selectRatedDays(checkIns, lookbackRange);
   const lookbackSessions = selectSessions(sessions, lookbackRange);
+  const lookbackSessionDays = listSessionDays(lookbackSessions);
+  const startDayIndex = toDayIndex(range.startDate);
   const days = lookbackDays.filter(({ date }) => date >= range.startDate);
   const rangeSessions = lookbackSessions.filter(({ startedAt }) => startedAt >= range.startDate);
 
   return {
+    days,
+    sessionDays: lookbackSessionDays.filter(({ dayIndex }) => dayIndex >= startDayIndex),
     trend: computeTrend(lookbackDays).filter(({ date }) => date >= range.startDate),
     meanSeverity: summarizeDays(days).meanSeverity,
     clusterMeans: computeClusterMeans(days),
     ...computeSleep(days),
-    ...computeNextDay(days, lookbackSessions),
+    ...computeNextDay(days, lookbackSessionDays),
     sessionCount: rangeSessions.length,
     conditionCounts: countConditions(rangeSessions),
   };

@@ -1,9 +1,7 @@
-import { fromDayIndex, toDayIndex } from '@/src/lib/dates/dayIndex';
-import { getTimestampDate } from '@/src/lib/dates/localDate';
-import type { Session } from '@/src/types/session';
+import { fromDayIndex } from '@/src/lib/dates/dayIndex';
 
 import { summarizeDays, type DayGroup } from './dayGroups';
-import type { RatedDay } from './selectRecords';
+import type { RatedDay, SessionDay } from './selectRecords';
 
 export type NextDayGroups = Record<'afterSession' | 'afterNoSession', DayGroup>;
 
@@ -13,10 +11,9 @@ export type NextDayInsights = {
   noSessionDates: string[];
 };
 
-/** Groups `days` by whether one of `sessions` started on the previous calendar day. */
-export function computeNextDay(days: RatedDay[], sessions: Session[]): NextDayInsights {
-  const sessionDates = new Set(sessions.map(({ startedAt }) => getTimestampDate(startedAt)));
-  const sessionDayIndexes = new Set([...sessionDates].map(toDayIndex));
+/** Groups `days` by whether the previous calendar day is one of `sessionDays`. */
+export function computeNextDay(days: RatedDay[], sessionDays: SessionDay[]): NextDayInsights {
+  const sessionDayIndexes = new Set(sessionDays.map(({ dayIndex }) => dayIndex));
   const followsSession = ({ dayIndex }: RatedDay): boolean => sessionDayIndexes.has(dayIndex - 1);
   const daysAfterNoSession = days.filter((day) => !followsSession(day));
 

@@ -1,3 +1,4 @@
+import { computeMean } from './computeMean';
 import type { RatedDay } from './selectRecords';
 
 export const MOVING_AVERAGE_DAY_COUNT = 7;
@@ -13,11 +14,7 @@ export function computeTrend(days: RatedDay[]): TrendPoint[] {
   return days.map((day) => {
     const minDayIndex = day.dayIndex - MOVING_AVERAGE_DAY_COUNT + 1;
     windowDays = windowDays.filter(({ dayIndex }) => dayIndex >= minDayIndex).concat(day);
-    const severitySum = windowDays.reduce((sum, { severity }) => sum + severity, 0);
-    return {
-      date: day.date,
-      severity: day.severity,
-      movingAverage: severitySum / windowDays.length,
-    };
+    const movingAverage = computeMean(windowDays, ({ severity }) => severity);
+    return { date: day.date, severity: day.severity, movingAverage };
   });
 }

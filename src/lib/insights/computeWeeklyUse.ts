@@ -5,12 +5,10 @@ import {
   createTrailingRange,
   toDayIndex,
 } from '@/src/lib/dates/dayIndex';
-import type { CheckIn } from '@/src/types/checkIn';
 import type { DateRange } from '@/src/types/common';
-import type { Session } from '@/src/types/session';
 
+import type { Insights } from './computeInsights';
 import { summarizeDays } from './dayGroups';
-import { findFirstRecordDate, selectRatedDays, selectSessions } from './selectRecords';
 import { DAYS_PER_WEEK, getBucketWeekCount } from './weekBuckets';
 
 const MAX_PERIOD_COUNT = 26;
@@ -33,38 +31,35 @@ export type WeeklyUse = {
 
 /**
  * Returns sessions per week beside mean severity, in at most `maxPeriodCount` periods. Weeks are
- * counted back from the end of `range`. A partial first week, and the time before the journal's
- * first record, are left out, because both would read as less use.
+ * counted back from the end of `trackedRange`, a result of `getTrackedRange`. A partial first week
+ * is left out, like the time before the journal's first record, because it would read as less use.
  */
 export function computeWeeklyUse(
-  checkIns: CheckIn[],
-  sessions: Session[],
-  range: DateRange,
+  { days, sessionDays }: Pick<Insights, 'days' | 'sessionDays'>,
+  trackedRange: DateRange,
   maxPeriodCount = MAX_PERIOD_COUNT,
 ): WeeklyUse {
-  const { endDate } = range;
-  const firstRecordDate = findFirstRecordDate(checkIns, sessions, endDate);
-  const startDate = firstRecordDate > range.startDate ? firstRecordDate : range.startDate;
-  const weekCount = Math.floor(countRangeDays({ startDate, endDate }) / DAYS_PER_WEEK);
+  const { endDate } = trackedRange;
+  const weekCount = Math.floor(countRangeDays(trackedRange) / DAYS_PER_WEEK);
   if (weekCount < 1) return { weekCount: 0, periodWeekCount: 1, periods: [] };
 
-  const coveredRange = createTrailingRange(endDate, weekCount * DAYS_PER_WEEK);
-  const periodWeekCount = getBucketWeekCount(weekCount * DAYS_PER_WEEK, maxPeriodCount);
+  const coveredDayCount = weekCount * DAYS_PER_WEEK;
+  const periodWeekCount = getBucketWeekCount(coveredDayCount, maxPeriodCount);
   const endDayIndex = toDayIndex(endDate);
-  const getPeriodIndex = (dayIndex: number): number =>
-    Math.floor((endDayIndex - dayIndex) / (periodWeekCount * DAYS_PER_WEEK));
-  const daysByPeriod = groupBy(selectRatedDays(checkIns, coveredRange), ({ dayIndex }) =>
-    getPeriodIndex(dayIndex),
-  );
-  const sessionsByPeriod = groupBy(selectSessions(sessions, coveredRange), ({ startedAt }) =>
-    getPeriodIndex(toDayIndex(startedAt)),
-  );
+  const groupByPeriod = <Day extends { dayIndex: number }>(items: Day[]): Map<number, Day[]> =>
+    groupBy(
+      items.filter(({ dayIndex }) => endDayIndex - dayIndex < coveredDayCount),
+      ({ dayIndex }) => Math.floor((endDayIndex - dayIndex) / (periodWeekCount * DAYS_PER_WEEK)),
+    );
+  const daysByPeriod = groupByPeriod(days);
+  const sessionDaysByPeriod = groupByPeriod(sessionDays);
 
   const periods = Array.from({ length: Math.ceil(weekCount / periodWeekCount) }, (_, index) => {
     const laterWeekCount = index * periodWeekCount;
     const ownWeekCount = Math.min(periodWeekCount, weekCount - laterWeekCount);
     const periodEndDate = addDaysToDate(endDate, -laterWeekCount * DAYS_PER_WEEK);
-    const sessionCount = sessionsByPeriod.get(index)?.length ?? 0;
+    const sessionCount =
+      sessionDaysByPeriod.get(index)?.reduce((sum, day) => sum + day.sessionCount, 0) ?? 0;
     return {
       ...createTrailingRange(periodEndDate, ownWeekCount * DAYS_PER_WEEK),
       sessionCount,

@@ -1,18 +1,41 @@
 export type IdCount = { id: string; count: number };
 
-/** Counts the `records` that list each id. The result is by descending count, then by id. */
+export type IdCounter = {
+  /** Counts one record. An id that `ids` repeats counts once. */
+  addIds: (ids: string[]) => void;
+  /** Returns the counts in descending order, then by id. */
+  listCounts: () => IdCount[];
+};
+
+export function createIdCounter(): IdCounter {
+  const entryById = new Map<string, IdCount>();
+
+  function addId(id: string, index: number, ids: string[]): void {
+    const isRepeated = index > 0 && ids.indexOf(id) < index;
+    if (isRepeated) return;
+    const entry = entryById.get(id);
+    if (entry) entry.count += 1;
+    else entryById.set(id, { id, count: 1 });
+  }
+
+  return {
+    addIds: (ids) => ids.forEach(addId),
+    listCounts: () =>
+      [...entryById.values()].sort(
+        (first, second) => second.count - first.count || (first.id < second.id ? -1 : 1),
+      ),
+  };
+}
+
+/** Counts the `records` that list each id, most frequent first. */
 export function countIds<Item>(
   records: Item[],
   getIds: (record: Item) => string[] | null | undefined,
 ): IdCount[] {
-  const countById = new Map<string, number>();
-  const countId = (id: string, index: number, ids: string[]): void => {
-    const isRepeated = index > 0 && ids.indexOf(id) < index;
-    if (!isRepeated) countById.set(id, (countById.get(id) ?? 0) + 1);
-  };
-  records.forEach((record) => getIds(record)?.forEach(countId));
-
-  return [...countById]
-    .map(([id, count]) => ({ id, count }))
-    .sort((first, second) => second.count - first.count || (first.id < second.id ? -1 : 1));
+  const { addIds, listCounts } = createIdCounter();
+  records.forEach((record) => {
+    const ids = getIds(record);
+    if (ids?.length) addIds(ids);
+  });
+  return listCounts();
 }

@@ -1,9 +1,8 @@
-import { mean } from 'simple-statistics';
-
 import { groupBy } from '@/src/lib/collections/groupBy';
 import { countRangeDays, toDayIndex } from '@/src/lib/dates/dayIndex';
 import type { DateRange } from '@/src/types/common';
 
+import { computeMean } from './computeMean';
 import { MOVING_AVERAGE_DAY_COUNT, type TrendPoint } from './computeTrend';
 import { DAYS_PER_WEEK, getBucketWeekCount } from './weekBuckets';
 
@@ -55,8 +54,8 @@ export function downsampleTrend(
 
 function averagePoints(points: PlottedTrendPoint[]): PlottedTrendPoint {
   return {
-    dayIndex: mean(points.map(({ dayIndex }) => dayIndex)),
-    severity: mean(points.map(({ severity }) => severity)),
-    movingAverage: mean(points.map(({ movingAverage }) => movingAverage)),
+    dayIndex: computeMean(points, ({ dayIndex }) => dayIndex),
+    severity: computeMean(points, ({ severity }) => severity),
+    movingAverage: computeMean(points, ({ movingAverage }) => movingAverage),
   };
 }

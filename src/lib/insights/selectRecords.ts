@@ -1,5 +1,6 @@
 import { getSeverity } from '@/src/lib/checkIns/severity';
-import { isDateInRange, toDayIndex } from '@/src/lib/dates/dayIndex';
+import { groupBy } from '@/src/lib/collections/groupBy';
+import { addDaysToDate, isDateInRange, toDayIndex } from '@/src/lib/dates/dayIndex';
 import { getTimestampDate } from '@/src/lib/dates/localDate';
 import type { CheckIn } from '@/src/types/checkIn';
 import type { DateRange } from '@/src/types/common';
@@ -7,6 +8,9 @@ import type { Session } from '@/src/types/session';
 
 /** A day that has a complete check-in. */
 export type RatedDay = { date: string; dayIndex: number; severity: number; checkIn: CheckIn };
+
+/** A day on which at least one session started. */
+export type SessionDay = { dayIndex: number; sessionCount: number };
 
 /** Returns the days of `range` that have a complete check-in, in ascending order. */
 export function selectRatedDays(checkIns: CheckIn[], range: DateRange): RatedDay[] {
@@ -21,10 +25,29 @@ export function selectRatedDays(checkIns: CheckIn[], range: DateRange): RatedDay
 
 /** Returns the sessions whose local start date is in `range`, in their given order. */
 export function selectSessions(sessions: Session[], range: DateRange): Session[] {
-  // A timestamp sorts after its own date, so most older sessions fail the first, cheaper test.
-  return sessions.filter(
-    ({ startedAt }) => startedAt >= range.startDate && getTimestampDate(startedAt) <= range.endDate,
+  // A timestamp sorts between its own date and the next one, so none needs to be sliced.
+  const { startDate } = range;
+  const nextDate = addDaysToDate(range.endDate, 1);
+  return sessions.filter(({ startedAt }) => startedAt >= startDate && startedAt < nextDate);
+}
+
+/** Returns the local start dates of `sessions`, in ascending order. */
+export function listSessionDays(sessions: Session[]): SessionDay[] {
+  const sessionDays: SessionDay[] = [];
+  groupBy(sessions, ({ startedAt }) => getTimestampDate(startedAt)).forEach(({ length }, date) =>
+    sessionDays.push({ dayIndex: toDayIndex(date), sessionCount: length }),
   );
+  return sessionDays.sort((first, second) => first.dayIndex - second.dayIndex);
+}
+
+/** Returns the part of `range` from the first of the records on. Earlier days say nothing. */
+export function getTrackedRange(
+  checkIns: CheckIn[],
+  sessions: Session[],
+  range: DateRange,
+): DateRange {
+  const firstDate = findFirstRecordDate(checkIns, sessions, range.endDate);
+  return firstDate > range.startDate ? { ...range, startDate: firstDate } : range;
 }
 
 /** Returns the date of the earliest complete check-in or session, or `maxDate` if none precedes it. */
@@ -34,11 +57,11 @@ export function findFirstRecordDate(
   maxDate: string,
 ): string {
   let firstDate = maxDate;
-  for (const { date, status } of checkIns) {
+  checkIns.forEach(({ date, status }) => {
     if (date < firstDate && status === 'complete') firstDate = date;
-  }
-  for (const { startedAt } of sessions) {
+  });
+  sessions.forEach(({ startedAt }) => {
     if (startedAt < firstDate) firstDate = getTimestampDate(startedAt);
-  }
+  });
   return firstDate;
 }

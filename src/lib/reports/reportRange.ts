@@ -25,7 +25,7 @@ export function getRangeError({ startDate, endDate }: DateRange, today: string):
 }
 
 /** `Oct 13, 2026 to Jan 10, 2027` */
-export function formatReportRange({ startDate, endDate }: DateRange): string {
+export function formatDateRange({ startDate, endDate }: DateRange): string {
   if (startDate === endDate) return formatFullDate(startDate);
   return `${formatFullDate(startDate)} to ${formatFullDate(endDate)}`;
 }

@@ -1,20 +1,20 @@
 import { CONDITIONS, PRIORITY_SIDE_EFFECT_IDS } from '@/src/constants/content';
 import { METHOD_LABELS } from '@/src/constants/labels';
+import type { ConditionCount } from '@/src/lib/insights/countConditions';
 import { countIds, type IdCount } from '@/src/lib/insights/countIds';
+import { selectSessions } from '@/src/lib/insights/selectRecords';
 import { getProductName } from '@/src/lib/products/formatProduct';
-import { findLatestSession } from '@/src/lib/sessions/findLatestSession';
 import type { Product } from '@/src/types/product';
 import type { Method, Session } from '@/src/types/session';
 
-import { groupSessions, type WhatHelpsQuery } from './groupSessions';
+import { createRowKeyGetter, type Grouping, type WhatHelpsQuery } from './groupSessions';
+import { tallySessions, type Tally } from './tallySessions';
 
 export const MIN_COMPARABLE_RATING_COUNT = 3;
-/** The rating "A lot". */
-const MIN_HELPED_RATING = 2;
 const MAX_LISTED_EFFECT_COUNT = 3;
 
 export type WhatHelpsRow = {
-  /** The key of the row's sessions in the result of `groupSessions`. */
+  /** The `rowKey` of `selectRowSessions`. */
   key: string;
   /** The label of the method, or the name of `product`. */
   name: string;
@@ -38,6 +38,10 @@ export type WhatHelpsRow = {
   otherSideEffects: IdCount[];
 };
 
+export interface ConditionRows extends ConditionCount {
+  rows: WhatHelpsRow[];
+}
+
 /**
  * Returns one row per product name or method used for the condition in the range. Comparable rows
  * come first, by the share of ratings that helped; the rest follow by their number of ratings.
@@ -45,57 +49,67 @@ export type WhatHelpsRow = {
 export function computeWhatHelps(
   sessions: Session[],
   products: Product[],
-  query: WhatHelpsQuery,
+  { conditionId, range, grouping }: WhatHelpsQuery,
+): WhatHelpsRow[] {
+  const getRowKey = createRowKeyGetter(products, grouping);
+  const tallies = tallySessions(selectSessions(sessions, range), [conditionId], getRowKey);
+  return createRows(tallies.get(conditionId), products, conditionId, grouping);
+}
+
+/** Returns the product rows of each of `conditions`, as `computeWhatHelps` does, over all `sessions`. */
+export function computeConditionRows(
+  sessions: Session[],
+  products: Product[],
+  conditions: ConditionCount[],
+): ConditionRows[] {
+  const conditionIds = conditions.map(({ conditionId }) => conditionId);
+  const tallies = tallySessions(sessions, conditionIds, createRowKeyGetter(products, 'product'));
+  return conditions.map(({ conditionId, sessionCount }) => ({
+    conditionId,
+    sessionCount,
+    rows: createRows(tallies.get(conditionId), products, conditionId, 'product'),
+  }));
+}
+
+function createRows(
+  tallyByKey: Map<string, Tally> | undefined,
+  products: Product[],
+  conditionId: string,
+  grouping: Grouping,
 ): WhatHelpsRow[] {
   const productById = new Map<string | null, Product>(products.map((item) => [item.id, item]));
-  const isByMethod = query.grouping === 'method';
+  const isByMethod = grouping === 'method';
 
-  return [...groupSessions(sessions, products, query)]
-    .flatMap(([key, rowSessions]) => {
-      const latestSession = findLatestSession(rowSessions);
-      if (!latestSession) return [];
-      const { method, productId } = latestSession;
+  return [...(tallyByKey ?? [])]
+    .map(([key, tally]) => {
+      const { method, productId } = tally.latestSession;
       const product = isByMethod ? undefined : productById.get(productId);
       return {
         key,
         name: isByMethod ? METHOD_LABELS[method] : getProductName(product),
         method,
         product,
-        batchCount: countBatches(rowSessions),
-        ...countRatings(rowSessions),
-        ...countEffects(rowSessions, query.conditionId),
+        batchCount: tally.productIds.size,
+        sessionCount: tally.sessionCount,
+        ratedCount: tally.ratedCount,
+        helpedCount: tally.helpedCount,
+        isComparable: tally.ratedCount >= MIN_COMPARABLE_RATING_COUNT,
+        ...listEffects(tally, conditionId),
       };
     })
     .sort(compareRows);
 }
 
-function countBatches(sessions: Session[]): number {
-  const productIds = new Set(sessions.map(({ productId }) => productId));
-  productIds.delete(null);
-  return productIds.size;
-}
-
-function countRatings(
-  sessions: Session[],
-): Pick<WhatHelpsRow, 'sessionCount' | 'ratedCount' | 'helpedCount' | 'isComparable'> {
-  const ratings = sessions.map(({ helped }) => helped).filter((helped) => helped !== null);
-  return {
-    sessionCount: sessions.length,
-    ratedCount: ratings.length,
-    helpedCount: ratings.filter((rating) => rating >= MIN_HELPED_RATING).length,
-    isComparable: ratings.length >= MIN_COMPARABLE_RATING_COUNT,
-  };
-}
-
-function countEffects(
-  sessions: Session[],
+function listEffects(
+  tally: Tally,
   conditionId: string,
 ): Pick<WhatHelpsRow, 'effects' | 'prioritySideEffects' | 'otherSideEffects'> {
   // A session for several conditions also lists the effects of the others.
   const conditionEffectIds = CONDITIONS.find(({ id }) => id === conditionId)?.effectIds ?? [];
-  const sideEffects = countSideEffects(sessions);
+  const sideEffects = tally.sideEffects.listCounts();
   return {
-    effects: countIds(sessions, ({ effectIds }) => effectIds)
+    effects: tally.effects
+      .listCounts()
       .filter(({ id }) => conditionEffectIds.includes(id))
       .slice(0, MAX_LISTED_EFFECT_COUNT),
     prioritySideEffects: sideEffects.filter(isPrioritySideEffect),

@@ -1,4 +1,3 @@
-import { groupBy } from '@/src/lib/collections/groupBy';
 import { selectSessions } from '@/src/lib/insights/selectRecords';
 import type { DateRange } from '@/src/types/common';
 import type { Product } from '@/src/types/product';
@@ -15,23 +14,27 @@ function getProductKey({ id, strain }: Product): string {
   return normalizedName === '' ? `id/${id}` : `name/${normalizedName}`;
 }
 
-/** Returns the sessions that match `query`, by the key of their product name or by their method. */
-export function groupSessions(
-  sessions: Session[],
+/** Returns a function that gives the key of a session's row: its product name or its method. */
+export function createRowKeyGetter(
   products: Product[],
-  { conditionId, range, grouping }: WhatHelpsQuery,
-): Map<string, Session[]> {
-  const matchingSessions = selectSessions(
-    sessions.filter(({ conditionIds }) => conditionIds.includes(conditionId)),
-    range,
-  );
-  if (grouping === 'method') return groupBy(matchingSessions, ({ method }) => method);
-
+  grouping: Grouping,
+): (session: Session) => string {
+  if (grouping === 'method') return ({ method }) => method;
   const keyByProductId = new Map<string | null, string>(
     products.map((product) => [product.id, getProductKey(product)]),
   );
-  return groupBy(
-    matchingSessions,
-    ({ productId }) => keyByProductId.get(productId) ?? NO_PRODUCT_KEY,
+  return ({ productId }) => keyByProductId.get(productId) ?? NO_PRODUCT_KEY;
+}
+
+/** Returns the sessions that match `query` and belong to the row with `rowKey`. */
+export function selectRowSessions(
+  sessions: Session[],
+  products: Product[],
+  { conditionId, range, grouping }: WhatHelpsQuery,
+  rowKey: string,
+): Session[] {
+  const getRowKey = createRowKeyGetter(products, grouping);
+  return selectSessions(sessions, range).filter(
+    (session) => session.conditionIds.includes(conditionId) && getRowKey(session) === rowKey,
   );
 }

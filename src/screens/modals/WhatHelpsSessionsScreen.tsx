@@ -10,11 +10,11 @@ import { WhatHelpsCard } from '@/src/components/whatHelps/WhatHelpsCard';
 import { useValueWhileFocused } from '@/src/hooks/useValueWhileFocused';
 import { groupBy } from '@/src/lib/collections/groupBy';
 import { getConditionName } from '@/src/lib/content/contentLabels';
-import { formatFullDate } from '@/src/lib/dates/formatDates';
 import { getTimestampDate } from '@/src/lib/dates/localDate';
+import { formatDateRange } from '@/src/lib/reports/reportRange';
 import { listSessionItems } from '@/src/lib/sessions/listSessionItems';
 import { computeWhatHelps } from '@/src/lib/whatHelps/computeWhatHelps';
-import { groupSessions } from '@/src/lib/whatHelps/groupSessions';
+import { selectRowSessions } from '@/src/lib/whatHelps/groupSessions';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useProducts } from '@/src/stores/productStore';
 import { useSessions } from '@/src/stores/sessionStore';
@@ -29,7 +29,7 @@ export function WhatHelpsSessionsScreen({
   const allSessions = useValueWhileFocused(useSessions());
   const products = useValueWhileFocused(useProducts());
   const [minSessionCount, setMinSessionCount] = useState(PAGE_SIZE);
-  const sessions = groupSessions(allSessions, products, query).get(query.groupKey) ?? [];
+  const sessions = selectRowSessions(allSessions, products, query, query.groupKey);
   const [row] = computeWhatHelps(sessions, products, query);
   const title = getConditionName(query.conditionId);
 
@@ -63,7 +63,7 @@ export function WhatHelpsSessionsScreen({
       header={
         <>
           <Text variant="caption" color="foregroundMuted" className="-mt-2 text-center">
-            {`${formatFullDate(query.range.startDate)} to ${formatFullDate(query.range.endDate)}`}
+            {formatDateRange(query.range)}
           </Text>
           <WhatHelpsCard row={row} />
         </>

@@ -1,5 +1,5 @@
 import { createTrailingRange } from '@/src/lib/dates/dayIndex';
-import { createDateAxis, getCountAxisMax } from '@/src/lib/insights/chartAxes';
+import { createDateAxis, getCountAxisMax, listHorizontalTicks } from '@/src/lib/insights/chartAxes';
 import { TODAY } from '@/test/support/factories';
 
 test.each([
@@ -20,4 +20,11 @@ test.each([
   [[5617], 8000],
 ])('the axis for %j ends at %i', (counts, expectedMax) => {
   expect(getCountAxisMax(counts)).toBe(expectedMax);
+});
+
+test.each([
+  [16, [0, 4, 8, 12, 16]],
+  [12_000, [0, 6000, 12_000]],
+])('a horizontal axis up to %i has the ticks %j', (maxValue, expectedTicks) => {
+  expect(listHorizontalTicks(maxValue)).toEqual(expectedTicks);
 });

@@ -1,4 +1,5 @@
 import { compareTriggers } from '@/src/lib/insights/compareTriggers';
+import { selectRatedDays } from '@/src/lib/insights/selectRecords';
 import { listTriggers } from '@/src/lib/triggers/listTriggers';
 import { createCheckInWithSeverity } from '@/test/support/factories';
 
@@ -11,9 +12,10 @@ const CHECK_INS = [
   createCheckInWithSeverity('2027-01-03', 3),
   createCheckInWithSeverity('2027-01-04', 16, { triggerIds: ['crowds'], status: 'draft' }),
 ];
+const DAYS = selectRatedDays(CHECK_INS, JANUARY);
 
 test('each trigger has the mean severity of the days with and without it, most frequent first', () => {
-  expect(compareTriggers(CHECK_INS, TRIGGERS, JANUARY)).toEqual([
+  expect(compareTriggers(DAYS, TRIGGERS)).toEqual([
     {
       triggerId: 'driving',
       label: 'Driving',
@@ -30,11 +32,11 @@ test('each trigger has the mean severity of the days with and without it, most f
 });
 
 test('only the most frequent triggers are returned', () => {
-  expect(compareTriggers(CHECK_INS, TRIGGERS, JANUARY, 1)).toMatchObject([{ label: 'Driving' }]);
+  expect(compareTriggers(DAYS, TRIGGERS, 1)).toMatchObject([{ label: 'Driving' }]);
 });
 
 test('an id without a trigger is skipped', () => {
   const checkIn = createCheckInWithSeverity('2027-01-01', 4, { triggerIds: ['unknown'] });
 
-  expect(compareTriggers([checkIn], TRIGGERS, JANUARY)).toEqual([]);
+  expect(compareTriggers(selectRatedDays([checkIn], JANUARY), TRIGGERS)).toEqual([]);
 });

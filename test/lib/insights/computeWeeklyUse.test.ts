@@ -1,10 +1,17 @@
+import { computeInsights } from '@/src/lib/insights/computeInsights';
 import { computeWeeklyUse } from '@/src/lib/insights/computeWeeklyUse';
+import { getTrackedRange } from '@/src/lib/insights/selectRecords';
 import { createCheckInWithSeverity, createSession } from '@/test/support/factories';
 
 const OLD_CHECK_IN = createCheckInWithSeverity('2026-01-01', 16);
 
 function createSessions(dates: string[]) {
   return dates.map((date) => createSession({ startedAt: `${date}T23:30:00-08:00` }));
+}
+
+function computeJournalUse(checkIns, sessions, range, maxPeriodCount?: number) {
+  const insights = computeInsights(checkIns, sessions, range);
+  return computeWeeklyUse(insights, getTrackedRange(checkIns, sessions, range), maxPeriodCount);
 }
 
 test('each week has its session count and its mean severity', () => {
@@ -14,7 +21,7 @@ test('each week has its session count and its mean severity', () => {
   ];
   const sessions = createSessions(['2027-01-07', '2027-01-08', '2027-01-08', '2027-01-14']);
 
-  const { periods } = computeWeeklyUse(checkIns, sessions, {
+  const { periods } = computeJournalUse(checkIns, sessions, {
     startDate: '2027-01-01',
     endDate: '2027-01-14',
   });
@@ -26,7 +33,7 @@ test('each week has its session count and its mean severity', () => {
 });
 
 test('a partial first week is left out', () => {
-  const { periods } = computeWeeklyUse([OLD_CHECK_IN], createSessions(['2027-01-03']), {
+  const { periods } = computeJournalUse([OLD_CHECK_IN], createSessions(['2027-01-03']), {
     startDate: '2027-01-01',
     endDate: '2027-01-10',
   });
@@ -41,14 +48,14 @@ test.each([
 ])('a journal that starts on %s has %i whole weeks by January 31', (firstDate, weekCount) => {
   const range = { startDate: '2027-01-01', endDate: '2027-01-31' };
 
-  expect(computeWeeklyUse([], createSessions([firstDate]), range).periods).toHaveLength(weekCount);
+  expect(computeJournalUse([], createSessions([firstDate]), range).periods).toHaveLength(weekCount);
 });
 
 test('a period of several weeks gives a rate per week, also when it is the shorter first one', () => {
   const sessions = createSessions(['2027-01-01', '2027-01-08', '2027-01-15', '2027-01-21']);
   const range = { startDate: '2027-01-01', endDate: '2027-01-21' };
 
-  expect(computeWeeklyUse([], sessions, range, 2)).toMatchObject({
+  expect(computeJournalUse([], sessions, range, 2)).toMatchObject({
     weekCount: 3,
     periodWeekCount: 2,
     periods: [
@@ -56,4 +63,12 @@ test('a period of several weeks gives a rate per week, also when it is the short
       { startDate: '2027-01-08', endDate: '2027-01-21', sessionsPerWeek: 1.5 },
     ],
   });
+});
+
+test('a partial first week is left out of a period of several weeks', () => {
+  const range = { startDate: '2026-12-30', endDate: '2027-01-21' };
+
+  const { periods } = computeJournalUse([], createSessions(['2026-12-30']), range, 2);
+
+  expect(periods[0]).toMatchObject({ startDate: '2027-01-01', sessionCount: 0 });
 });

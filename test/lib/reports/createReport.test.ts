@@ -129,6 +129,24 @@ describe('statistics', () => {
     expect(getText(buildReport({ copingRuns }))).toContain('Slow breathing 3 2 1 0 1');
   });
 
+  test('gives the date of the last 7-day average', () => {
+    const checkIns = [createCheckInWithSeverity('2026-12-20', 6)];
+
+    expect(getText(buildReport({ checkIns }))).toContain('7-day average was 6.0 on Dec 20, 2026');
+  });
+
+  test('names the averaging period of a long trend', () => {
+    const fields = { rangePreset: 'custom', lastRangeStart: '2026-01-01', lastRangeEnd: TODAY };
+
+    expect(getText(buildReport({ checkIns: [createCheckIn()] }, fields))).toContain(
+      'Weekly average.',
+    );
+  });
+
+  test('gives the first and last day of a break', () => {
+    expect(getText(buildSampleReportWithout())).toContain('Nov 9, 2026 to Nov 18, 2026 Completed');
+  });
+
   test('lists a day in the day-by-day table', () => {
     const checkIns = [createCheckInWithSeverity(TODAY, 6, { triggerIds: ['crowds'] })];
 

@@ -1,6 +1,8 @@
+import { countConditions } from '@/src/lib/insights/countConditions';
 import { computeWhatHelps } from '@/src/lib/whatHelps/computeWhatHelps';
 import { describeRowSource, listRowDetails } from '@/src/lib/whatHelps/describeWhatHelps';
 import type { WhatHelpsQuery } from '@/src/lib/whatHelps/groupSessions';
+import { summarizeWhatHelps } from '@/src/lib/whatHelps/summarizeWhatHelps';
 import type { Product } from '@/src/types/product';
 import { createProduct, createSession } from '@/test/support/factories';
 
@@ -152,4 +154,19 @@ describe('wording', () => {
       'THC 7% · CBD 9.8% (latest of 2 batches)',
     );
   });
+});
+
+test('the summary counts a session for each of its conditions', () => {
+  const products = ['Low', 'High'].map((strain) => createProduct({ strain }));
+  const sessions = [
+    ...createRatedSessions(products[0], [2, 0, 0], { conditionIds: ['chronic-pain', 'anxiety'] }),
+    ...createRatedSessions(products[1], [3, 3, 0]),
+  ];
+
+  expect(
+    summarizeWhatHelps(sessions, products, QUERY.range, countConditions(sessions)),
+  ).toMatchObject([
+    { conditionId: 'chronic-pain', row: { name: 'High', helpedCount: 2, ratedCount: 3 } },
+    { conditionId: 'anxiety', row: { name: 'Low', helpedCount: 1, ratedCount: 3 } },
+  ]);
 });

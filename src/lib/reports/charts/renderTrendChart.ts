@@ -1,9 +1,10 @@
 import { line } from 'd3-shape';
 
 import { countRangeDays, fromDayIndex, toDayIndex } from '@/src/lib/dates/dayIndex';
-import { formatFullDate, formatShortDate } from '@/src/lib/dates/formatDates';
+import { getDateTickFormatter } from '@/src/lib/insights/chartAxes';
 import type { TrendPoint } from '@/src/lib/insights/computeTrend';
 import { downsampleTrend, type PlottedTrendPoint } from '@/src/lib/insights/downsampleTrend';
+import { DAYS_PER_WEEK, formatBucketMean } from '@/src/lib/insights/weekBuckets';
 import { renderMarkup, type Markup } from '@/src/lib/pdf/markup';
 import { MAX_SEVERITY } from '@/src/types/checkIn';
 import type { DateRange } from '@/src/types/common';
@@ -11,15 +12,14 @@ import type { DateRange } from '@/src/types/common';
 import { createSeverityFrame, renderSeverityFrame } from './severityFrame';
 
 const WIDTH = 526;
-const HEIGHT = 165;
+const HEIGHT = 150;
 const MAX_TICK_COUNT = 7;
-const MAX_DAY_COUNT_WITHOUT_YEAR = 300;
 
 /** Returns evenly spaced ticks, counted back from the end of `range`. */
 function createDateTicks(range: DateRange): { value: number; label: string }[] {
   const dayCount = countRangeDays(range);
   const interval = Math.ceil(dayCount / MAX_TICK_COUNT);
-  const formatDate = dayCount > MAX_DAY_COUNT_WITHOUT_YEAR ? formatFullDate : formatShortDate;
+  const formatDate = getDateTickFormatter(dayCount);
   return Array.from({ length: Math.ceil(dayCount / interval) }, (_, index) => {
     const value = toDayIndex(range.endDate) - index * interval;
     return { value, label: formatDate(fromDayIndex(value)) };
@@ -38,9 +38,10 @@ export function renderTrendChart(
   const frame = createSeverityFrame(WIDTH, HEIGHT, getDomain(range));
   const { xScale, yScale } = frame;
   const { bucketDayCount, segments } = downsampleTrend(trend, range);
+  const isDaily = bucketDayCount === 1;
   const createPath = line<PlottedTrendPoint>(
     ({ dayIndex }) => xScale(dayIndex),
-    ({ movingAverage }) => yScale(movingAverage),
+    ({ severity, movingAverage }) => yScale(isDaily ? movingAverage : severity),
   );
 
   const bands = breakRanges.map(getDomain).map(([start, end]) => {
@@ -58,8 +59,9 @@ export function renderTrendChart(
   );
 
   const legend = [
-    `Circles: ${bucketDayCount === 1 ? 'daily rating' : `${bucketDayCount}-day mean`}.`,
-    'Line: 7-day average.',
+    isDaily
+      ? 'Circles: daily rating. Line: 7-day average.'
+      : `${formatBucketMean(bucketDayCount / DAYS_PER_WEEK)}.`,
     ...(bands.length > 0 ? ['Shaded: tolerance break.'] : []),
   ];
   return renderSeverityFrame(frame, {

@@ -4,11 +4,12 @@ import {
   compareBreakPeriods,
   type MeasureComparison,
 } from '@/src/lib/breaks/compareBreakPeriods';
-import { formatFullDate } from '@/src/lib/dates/formatDates';
+import { getBreakRange } from '@/src/lib/breaks/getBreakRange';
 import { formatMean } from '@/src/lib/insights/describeInsights';
 import type { Markup } from '@/src/lib/pdf/markup';
 import { renderCard, renderNote, renderParagraph, renderTable } from '@/src/lib/reports/elements';
 import type { ReportData } from '@/src/lib/reports/reportData';
+import { formatDateRange } from '@/src/lib/reports/reportRange';
 import type { ToleranceBreak } from '@/src/types/toleranceBreak';
 
 const TITLE = 'Tolerance breaks';
@@ -41,8 +42,9 @@ export function renderBreakSection(data: ReportData): Markup | null {
     .sort((first, second) => (first.startDate < second.startDate ? -1 : 1))
     .map((toleranceBreak) => {
       const comparison = compareBreakPeriods(toleranceBreak, journal.checkIns, today);
+      const breakRange = getBreakRange(toleranceBreak, today);
       return [
-        formatFullDate(toleranceBreak.startDate),
+        breakRange && formatDateRange(breakRange),
         STATUS_LABELS[toleranceBreak.status],
         `${toleranceBreak.checkedDays.length} of ${toleranceBreak.goalDays}`,
         ...measures.map(({ key }) => describeComparison(comparison[key])),
@@ -52,7 +54,8 @@ export function renderBreakSection(data: ReportData): Markup | null {
   return renderCard(TITLE, [
     renderTable(
       [
-        ...['Start', 'Status', 'Days checked'].map((heading) => ({ heading, widthPercent: 14 })),
+        { heading: 'Dates', widthPercent: 25 },
+        ...['Status', 'Days checked'].map((heading) => ({ heading, widthPercent: 12 })),
         ...measures.map(({ heading }) => ({ heading })),
       ],
       rows,

@@ -2,9 +2,11 @@ import { METHOD_LABELS } from '@/src/constants/labels';
 import { groupBy } from '@/src/lib/collections/groupBy';
 import { countRangeDays } from '@/src/lib/dates/dayIndex';
 import { formatFullDate } from '@/src/lib/dates/formatDates';
+import type { Insights } from '@/src/lib/insights/computeInsights';
+import { getTrackedRange } from '@/src/lib/insights/selectRecords';
 import type { Markup } from '@/src/lib/pdf/markup';
 import { formatPotency } from '@/src/lib/products/formatProduct';
-import { computeUseFrequency, getTrackedRange } from '@/src/lib/reports/computeReportStatistics';
+import { computeDaysPerWeek } from '@/src/lib/reports/computeReportStatistics';
 import { renderCard, renderFacts, renderParagraph } from '@/src/lib/reports/elements';
 import type { ReportData } from '@/src/lib/reports/reportData';
 import { formatCount, formatDecimal, formatInteger } from '@/src/lib/text/formatNumbers';
@@ -13,7 +15,7 @@ import type { Session } from '@/src/types/session';
 
 const TITLE = 'Cannabis use';
 
-export function renderUseSection(data: ReportData): Markup | null {
+export function renderUseSection(data: ReportData, insights: Insights): Markup | null {
   if (!data.isIncluded('use')) return null;
   if (data.sessions.length === 0) {
     return renderCard(TITLE, renderParagraph('No sessions were logged on these dates.'));
@@ -22,16 +24,16 @@ export function renderUseSection(data: ReportData): Markup | null {
   return renderCard(
     TITLE,
     renderFacts([
-      ['Frequency', describeFrequency(data)],
+      ['Frequency', describeFrequency(data, insights.sessionDays.length)],
       ['Sessions by method', describeMethods(data.sessions)],
       ['Labeled potency', describePotency(data) || 'Not noted'],
     ]),
   );
 }
 
-function describeFrequency({ journal, sessions, range }: ReportData): string {
+function describeFrequency({ journal, sessions, range }: ReportData, useDayCount: number): string {
   const trackedRange = getTrackedRange(journal.checkIns, journal.sessions, range);
-  const { useDayCount, daysPerWeek } = computeUseFrequency(sessions, trackedRange);
+  const daysPerWeek = computeDaysPerWeek(useDayCount, trackedRange);
   const journalStart =
     trackedRange.startDate === range.startDate
       ? ''

@@ -1,16 +1,17 @@
 import { CLUSTER_LABELS, CORRELATION_NOTE } from '@/src/constants/labels';
 import { isDateInRange } from '@/src/lib/dates/dayIndex';
+import { formatFullDate } from '@/src/lib/dates/formatDates';
 import { listBreakRanges } from '@/src/lib/insights/breakRanges';
 import { computeClusterMeans } from '@/src/lib/insights/computeClusterMeans';
 import type { Insights } from '@/src/lib/insights/computeInsights';
 import { summarizeDays } from '@/src/lib/insights/dayGroups';
 import { formatMean } from '@/src/lib/insights/describeInsights';
+import { getTrackedRange } from '@/src/lib/insights/selectRecords';
 import type { Markup } from '@/src/lib/pdf/markup';
 import { renderTrendChart } from '@/src/lib/reports/charts/renderTrendChart';
 import {
   computeAnsweredMean,
   getComparisonRanges,
-  getTrackedRange,
 } from '@/src/lib/reports/computeReportStatistics';
 import {
   renderCard,
@@ -32,7 +33,7 @@ export function renderTrendSection(data: ReportData, insights: Insights): Markup
   const extent = `${Math.min(...severities)} to ${Math.max(...severities)}`;
   return renderCard('Symptom severity', [
     renderParagraph(
-      `Mean ${formatMean(insights.meanSeverity)} of ${MAX_SEVERITY}, ranging from ${extent}. The latest 7-day average is ${formatMean(latestPoint.movingAverage)}.`,
+      `Mean ${formatMean(insights.meanSeverity)} of ${MAX_SEVERITY}, ranging from ${extent}. The 7-day average was ${formatMean(latestPoint.movingAverage)} on ${formatFullDate(latestPoint.date)}.`,
     ),
     renderTrendChart(insights.trend, range, listBreakRanges(breaks, range, today)),
     renderNote(
@@ -75,7 +76,8 @@ export function renderClusterSection({
         ['Check-ins', ...columnDays.map(({ length }) => formatInteger(length))],
       ],
     ),
-    !comparisonRanges && renderNote('Comparing the first and last two weeks takes 28 days.'),
+    !comparisonRanges &&
+      renderNote('The first and last two weeks are compared once the record spans 28 days.'),
   ]);
 }
 

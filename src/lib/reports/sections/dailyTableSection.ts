@@ -73,6 +73,8 @@ export function renderDailyTableSection(data: ReportData): Markup | null {
   const clusterNote = ' Clusters are intrusion, avoidance, mood and thinking, and alertness.';
   return renderLongCard('Day by day', [
     renderTable([{ heading: 'Date', widthPercent: 13 }, ...columns], rows),
-    renderNote(`A dash means not logged.${isIncluded('symptoms') ? clusterNote : ''}`),
+    renderNote(
+      `A dash means not logged. Days with nothing logged have no row.${isIncluded('symptoms') ? clusterNote : ''}`,
+    ),
   ]);
 }

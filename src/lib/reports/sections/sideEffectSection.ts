@@ -3,14 +3,16 @@ import { getEffectLabel } from '@/src/lib/content/contentLabels';
 import { countRangeDays } from '@/src/lib/dates/dayIndex';
 import { formatFullDate, formatShortDate } from '@/src/lib/dates/formatDates';
 import { getTimestampDate } from '@/src/lib/dates/localDate';
-import { countIds } from '@/src/lib/insights/countIds';
 import type { Markup } from '@/src/lib/pdf/markup';
 import { renderCard, renderFacts, renderParagraph } from '@/src/lib/reports/elements';
 import type { ReportData } from '@/src/lib/reports/reportData';
 import { formatCount, formatInteger } from '@/src/lib/text/formatNumbers';
+import { countSideEffects, isPrioritySideEffect } from '@/src/lib/whatHelps/computeWhatHelps';
 import { formatEffectCounts } from '@/src/lib/whatHelps/describeWhatHelps';
 
-const MAX_LISTED_DATE_COUNT = 90;
+/** Lists every date of the longest preset range. */
+const MAX_SHORT_DATE_COUNT = 90;
+const MAX_FULL_DATE_COUNT = 20;
 const DAYS_PER_YEAR = 365;
 
 export function renderSideEffectSection(data: ReportData): Markup | null {
@@ -22,8 +24,8 @@ export function renderSideEffectSection(data: ReportData): Markup | null {
     return renderCard('What helped', renderParagraph('No sessions were logged on these dates.'));
   }
 
-  const counts = countIds(sessions, ({ sideEffectIds }) => sideEffectIds);
-  const otherCounts = counts.filter(({ id }) => !PRIORITY_SIDE_EFFECT_IDS.includes(id));
+  const counts = countSideEffects(sessions);
+  const otherCounts = counts.filter((sideEffect) => !isPrioritySideEffect(sideEffect));
 
   function describeOccurrences(sideEffectId: string): string {
     const count = counts.find(({ id }) => id === sideEffectId)?.count ?? 0;
@@ -50,11 +52,11 @@ function listDates({ sessions, range }: ReportData, sideEffectId: string): strin
     .filter(({ sideEffectIds }) => sideEffectIds.includes(sideEffectId))
     .map(({ startedAt }) => getTimestampDate(startedAt));
   const dates = [...new Set(sessionDates)].sort();
-  const listedDates = dates.slice(-MAX_LISTED_DATE_COUNT);
-  const list =
-    countRangeDays(range) > DAYS_PER_YEAR
-      ? listedDates.map(formatFullDate).join('; ')
-      : listedDates.map(formatShortDate).join(', ');
+  const isYearShown = countRangeDays(range) > DAYS_PER_YEAR;
+  const listedDates = dates.slice(isYearShown ? -MAX_FULL_DATE_COUNT : -MAX_SHORT_DATE_COUNT);
+  const list = isYearShown
+    ? listedDates.map(formatFullDate).join('; ')
+    : listedDates.map(formatShortDate).join(', ');
   const earlierCount = dates.length - listedDates.length;
   return earlierCount > 0 ? `${formatCount(earlierCount, 'earlier day')}, then ${list}` : list;
 }

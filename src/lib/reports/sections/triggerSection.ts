@@ -22,10 +22,10 @@ function formatSeverityCells({ label, withTrigger, withoutTrigger }: TriggerComp
 }
 
 export function renderTriggerSection(data: ReportData): Markup | null {
-  const { journal, days, range, isIncluded } = data;
+  const { journal, days, isIncluded } = data;
   if (!isIncluded('triggers') || days.length === 0) return null;
 
-  const comparisons = compareTriggers(journal.checkIns, listTriggers(journal.triggers), range);
+  const comparisons = compareTriggers(days, listTriggers(journal.triggers));
   if (comparisons.length === 0) {
     return renderCard(TITLE, renderParagraph('No triggers were noted on these dates.'));
   }

@@ -5,42 +5,34 @@ import { renderCard, renderNote, renderTable } from '@/src/lib/reports/elements'
 import type { ReportData } from '@/src/lib/reports/reportData';
 import { formatCount, formatInteger } from '@/src/lib/text/formatNumbers';
 import {
-  computeWhatHelps,
+  computeConditionRows,
   MIN_COMPARABLE_RATING_COUNT,
+  type ConditionRows,
   type WhatHelpsRow,
 } from '@/src/lib/whatHelps/computeWhatHelps';
 import { formatEffectCounts, formatHelpedRatio } from '@/src/lib/whatHelps/describeWhatHelps';
 
 /** Keeps the table to half a page. Every condition gets at least one row. */
-const MAX_ROW_COUNT = 18;
+const MAX_ROW_COUNT = 15;
 const MAX_EFFECT_COUNT = 1;
 
-type ConditionRows = ConditionCount & { rows: WhatHelpsRow[] };
-
 export function renderWhatHelpedSection(
-  { journal, sessions, range, isIncluded }: ReportData,
+  { journal, sessions, isIncluded }: ReportData,
   conditionCounts: ConditionCount[],
 ): Markup | null {
   if (!isIncluded('outcomes') || sessions.length === 0) return null;
 
-  const conditions = conditionCounts.map((condition) => ({
-    ...condition,
-    rows: computeWhatHelps(sessions, journal.products, {
-      conditionId: condition.conditionId,
-      range,
-      grouping: 'product',
-    }),
-  }));
+  const conditions = computeConditionRows(sessions, journal.products, conditionCounts);
   const listedRows = selectListedRows(conditions);
   const omittedCount = conditions.flatMap(({ rows }) => rows).length - listedRows.size;
 
   return renderCard('What helped, by condition', [
     renderTable(
       [
-        { heading: 'Condition (sessions)', widthPercent: 21 },
-        { heading: 'Product', widthPercent: 24 },
+        { heading: 'Condition (sessions)', widthPercent: 23 },
+        { heading: 'Product', widthPercent: 22 },
         { heading: 'Helped a lot or fully', isNumeric: true, widthPercent: 16 },
-        { heading: 'Top effect; panic, anger or felt unsafe' },
+        { heading: 'Top effect, and any panic, anger or felt unsafe' },
       ],
       conditions.flatMap((condition) =>
         condition.rows
@@ -76,15 +68,15 @@ function renderCells(
   isFirst: boolean,
 ): MarkupValue[] {
   const ratio = row.ratedCount === 0 ? 'Not rated' : formatHelpedRatio(row);
+  const topEffect = formatEffectCounts(row.effects.slice(0, MAX_EFFECT_COUNT));
+  const sideEffects = formatEffectCounts(row.prioritySideEffects);
   return [
     isFirst &&
       renderMarkup`<b>${getConditionName(condition.conditionId)}</b> (${formatInteger(condition.sessionCount)})`,
     row.name,
     row.isComparable ? ratio : `* ${ratio}`,
-    [
-      formatEffectCounts(row.effects.slice(0, MAX_EFFECT_COUNT)) || '–',
-      row.prioritySideEffects.length > 0 &&
-        renderMarkup` · <b>${formatEffectCounts(row.prioritySideEffects)}</b>`,
-    ],
+    sideEffects
+      ? renderMarkup`${topEffect && `${topEffect} · `}<b>${sideEffects}</b>`
+      : topEffect || '–',
   ];
 }
