@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { EmergencyCardRow } from '@/src/components/emergencyCard/EmergencyCardRow';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
@@ -51,18 +51,11 @@ function ContactRow({ onEditContact }: Props): ReactElement {
 }
 
 export function PersonalSupportSection({ onEditContact }: Props): ReactElement {
-  const navigation = useNavigation();
-
   return (
     <Section title="Your own people">
       <RowGroup>
         <ContactRow onEditContact={onEditContact} />
-        <ListRow
-          title="Emergency card"
-          subtitle="Show someone how to help you"
-          leading={<IconTile icon="id-card" tone="info" />}
-          onPress={() => navigation.navigate('EmergencyCard')}
-        />
+        <EmergencyCardRow />
       </RowGroup>
     </Section>
   );

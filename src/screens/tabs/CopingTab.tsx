@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { CrisisHelpRow } from '@/src/components/coping/CrisisHelpRow';
 import { ToolCardGrid } from '@/src/components/coping/ToolCardGrid';
 import { ToolRow } from '@/src/components/coping/ToolRow';
+import { EmergencyCardRow } from '@/src/components/emergencyCard/EmergencyCardRow';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
@@ -45,12 +46,7 @@ export function CopingTab(): ReactElement {
       <Section title="More support">
         <RowGroup>
           <CrisisHelpRow />
-          <ListRow
-            title="Emergency card"
-            subtitle="Tell others how to help you"
-            leading={<IconTile icon="id-card" tone="info" />}
-            onPress={() => navigation.navigate('EmergencyCard')}
-          />
+          <EmergencyCardRow />
         </RowGroup>
       </Section>
     </TabScreen>
