@@ -7,7 +7,7 @@ import { getProductName } from '@/src/lib/products/formatProduct';
 import type { Product } from '@/src/types/product';
 import type { Method, Session } from '@/src/types/session';
 
-import { createRowKeyGetter, type Grouping, type WhatHelpsQuery } from './groupSessions';
+import { createRowKeyGetter, type Grouping, type WhatHelpsQuery } from './rowKeys';
 import { tallySessions, type Tally } from './tallySessions';
 
 export const MIN_COMPARABLE_RATING_COUNT = 3;

@@ -15,7 +15,7 @@ import { useRangeRecords } from '@/src/hooks/useRangeRecords';
 import { getConditionName } from '@/src/lib/content/contentLabels';
 import { parseRangePreset } from '@/src/lib/insights/rangePresets';
 import { computeWhatHelps } from '@/src/lib/whatHelps/computeWhatHelps';
-import type { Grouping } from '@/src/lib/whatHelps/groupSessions';
+import type { Grouping } from '@/src/lib/whatHelps/rowKeys';
 import { listLoggedConditionIds } from '@/src/lib/whatHelps/listLoggedConditionIds';
 import type { ScreenProps } from '@/src/navigation/routes';
 

@@ -14,7 +14,7 @@ import { getTimestampDate } from '@/src/lib/dates/localDate';
 import { formatDateRange } from '@/src/lib/reports/reportRange';
 import { listSessionItems } from '@/src/lib/sessions/listSessionItems';
 import { computeWhatHelps } from '@/src/lib/whatHelps/computeWhatHelps';
-import { selectRowSessions } from '@/src/lib/whatHelps/groupSessions';
+import { selectRowSessions } from '@/src/lib/whatHelps/rowKeys';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useProducts } from '@/src/stores/productStore';
 import { useSessions } from '@/src/stores/sessionStore';

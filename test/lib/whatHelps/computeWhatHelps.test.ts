@@ -1,7 +1,7 @@
 import { countConditions } from '@/src/lib/insights/countConditions';
 import { computeWhatHelps } from '@/src/lib/whatHelps/computeWhatHelps';
 import { describeRowSource, listRowDetails } from '@/src/lib/whatHelps/describeWhatHelps';
-import type { WhatHelpsQuery } from '@/src/lib/whatHelps/groupSessions';
+import type { WhatHelpsQuery } from '@/src/lib/whatHelps/rowKeys';
 import { summarizeWhatHelps } from '@/src/lib/whatHelps/summarizeWhatHelps';
 import type { Product } from '@/src/types/product';
 import { createProduct, createSession } from '@/test/support/factories';
