@@ -1,12 +1,16 @@
 import { useStore } from 'zustand';
 
 import { findIdenticalProduct } from '@/src/lib/products/findIdenticalProduct';
+import { getProductKey } from '@/src/lib/storage/storageKeys';
 import type { Product, ProductValues } from '@/src/types/product';
 
 import { createCollectionStore } from './persistence/createCollectionStore';
 import { applyRecordChanges, createRecordFields } from './recordFields';
 
-export const productStore = createCollectionStore<Product>({ name: 'products' });
+export const productStore = createCollectionStore<Product>({
+  name: 'products',
+  getKey: getProductKey,
+});
 
 export function useProducts(): Product[] {
   return useStore(productStore.state, (state) => state.records);

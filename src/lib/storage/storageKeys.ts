@@ -10,6 +10,10 @@ export function getCheckInKey({ date }: Pick<CheckIn, 'date'>): string {
   return `checkIns/${date.slice(0, 7)}`;
 }
 
+export function getProductKey({ createdAt }: RecordFields): string {
+  return `products/${createdAt.slice(0, 7)}`;
+}
+
 export function getSessionKey({ createdAt }: RecordFields): string {
   return `sessions/${createdAt.slice(0, 7)}`;
 }

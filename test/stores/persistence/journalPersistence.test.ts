@@ -1,6 +1,7 @@
 import { createFakeStorage } from '@/dev/fakes/fakeStorage';
 import { createScenarioJournal } from '@/dev/scenarios/createScenarioValues';
 import { serializeJournal } from '@/dev/scenarios/serializeJournal';
+import { createEmptyForm } from '@/src/lib/sessions/sessionForm';
 import { copingRunStore } from '@/src/stores/copingRunStore';
 import {
   closeJournal,
@@ -19,7 +20,7 @@ import { createCopingRun, createSession, NOW, TODAY } from '@/test/support/facto
 
 const DECEMBER_SESSION = createSession({ startedAt: '2026-12-05T20:00:00-08:00' });
 const JANUARY_SESSION = createSession({ startedAt: '2027-01-05T20:00:00-08:00' });
-const DRAFT = { id: 'new', createdAt: NOW, updatedAt: NOW };
+const DRAFT = { id: 'new', createdAt: NOW, updatedAt: NOW, form: createEmptyForm(NOW) };
 
 function createStorage(journal = {}) {
   return createFakeStorage(
