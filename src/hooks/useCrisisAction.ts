@@ -5,6 +5,7 @@ import {
   showCrisisFallback,
   type CrisisAction,
 } from '@/src/stores/crisisFallbackStore';
+import { pausePlayer } from '@/src/stores/playerStore';
 
 import { useServices } from './useServices';
 
@@ -33,6 +34,8 @@ export function useCrisisAction(): (action: CrisisAction) => void {
 
   return (action) => {
     hideCrisisFallback();
+    // On iOS chat and text open inside the app, where spoken guidance would otherwise go on.
+    pausePlayer();
     void openChannel(crisisLinks, action).then((result) => {
       if (result === 'unavailable') showCrisisFallback(action);
     });

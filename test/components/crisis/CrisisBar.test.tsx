@@ -65,3 +65,12 @@ test('Call works while a text is still pending', async () => {
 
   expect(services.crisisLinks.requestedUrls).toEqual(['tel:988']);
 });
+
+test('opening a crisis channel pauses the player', async () => {
+  const { user } = await renderApp();
+  await user.press(getButton('Breathe Now'));
+
+  await user.press(getButton(/^Chat with/));
+
+  expect(getButton('Resume')).toBeOnTheScreen();
+});
