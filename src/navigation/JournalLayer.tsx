@@ -17,28 +17,26 @@ export function JournalLayer(): ReactElement {
   if (loadStatus === 'loading') return <LoadingScreen />;
 
   return (
-    <>
-      <DialogHost>
-        <NoticeArea />
-        {loadStatus === 'ready' ? (
-          <ErrorBoundary
-            renderFallback={(retry) => (
-              <RecoveryScreen
-                cause="renderError"
-                onRetry={() => {
-                  setIsRetry(true);
-                  retry();
-                }}
-              />
-            )}
-          >
-            <RootNavigator isRetry={isRetry} />
-          </ErrorBoundary>
-        ) : (
-          <RecoveryScreen cause={loadStatus} />
-        )}
-      </DialogHost>
+    <DialogHost>
+      <NoticeArea />
+      {loadStatus === 'ready' ? (
+        <ErrorBoundary
+          renderFallback={(retry) => (
+            <RecoveryScreen
+              cause="renderError"
+              onRetry={() => {
+                setIsRetry(true);
+                retry();
+              }}
+            />
+          )}
+        >
+          <RootNavigator isRetry={isRetry} />
+        </ErrorBoundary>
+      ) : (
+        <RecoveryScreen cause={loadStatus} />
+      )}
       <ToastHost />
-    </>
+    </DialogHost>
   );
 }

@@ -36,7 +36,6 @@ const Stack = createNativeStackNavigator<StackParamList>();
 // Types every `useNavigation()` call with this navigator's routes.
 type StackNavigator = typeof Stack;
 declare module '@react-navigation/core' {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging requires an interface
   interface RootNavigator extends StackNavigator {}
 }
 
