@@ -3,6 +3,7 @@ import { isInSameColumn, type OcrLine, type Row } from './ocrLine';
 import { splitIntoRuns } from './splitIntoRuns';
 import {
   hasDescriptor,
+  hasQuantity,
   hasTypeMark,
   isCompany,
   isName,
@@ -13,7 +14,7 @@ import {
 export type NameCandidate = {
   name: string;
   line: OcrLine;
-  /** The text of the next line, which often states the type or the form. */
+  /** The next line, which often states the type or the form. Empty if it has a name of its own. */
   nextText: string;
   /** The number of potency lines and sentences, such as warnings, before this line. */
   precedingDetailCount: number;
@@ -42,6 +43,11 @@ function isPlainName({ text }: OcrLine): boolean {
   return isName(text) && !hasDescriptor(text) && !isCompany(text);
 }
 
+function getLetterCase(text: string): 'upper' | 'lower' | 'mixed' {
+  if (text === text.toUpperCase()) return 'upper';
+  return text === text.toLowerCase() ? 'lower' : 'mixed';
+}
+
 /** True if one title continues from `upper` to `lower`. */
 function isWrapped(upper: OcrLine, lower: OcrLine): boolean {
   if (OPEN_TITLE.test(upper.text) && TITLE_END.test(lower.text)) return true;
@@ -56,7 +62,7 @@ function isWrapped(upper: OcrLine, lower: OcrLine): boolean {
 
   const minHeight = Math.min(first.height, second.height);
   return (
-    (upper.text === upper.text.toUpperCase()) === (lower.text === lower.text.toUpperCase()) &&
+    getLetterCase(upper.text) === getLetterCase(lower.text) &&
     Math.max(first.height, second.height) <= minHeight * MAX_WRAP_HEIGHT_RATIO &&
     second.y - first.y - first.height <= minHeight * MAX_WRAP_GAP_RATIO &&
     isInSameColumn(upper, lower) &&
@@ -75,7 +81,8 @@ function removeFieldValues(row: Row): Row {
 function listNames(text: string): string[] {
   const title = text.replace(PRODUCT_KEY, '').replace(TRAILING_POTENCY, '');
   const phrases = splitPhrases(title);
-  if (FIELD_KEY.test(title) || CROSS.test(title) || SENTENCE_CONTINUATION.test(title)) return [];
+  const isLineage = CROSS.test(title) && !hasQuantity(title);
+  if (FIELD_KEY.test(title) || isLineage || SENTENCE_CONTINUATION.test(title)) return [];
   // The rest of a sentence is no more a name than its keyword is.
   if (isNonName(title) && !hasTypeMark(title) && !STRAIN_WORD.test(phrases[0] ?? '')) return [];
   return phrases.filter((phrase) => isName(phrase) && !isCompany(phrase));
@@ -88,12 +95,13 @@ export function listNameCandidates(rows: Row[]): NameCandidate[] {
     text: run.map((cell) => cell.text).join(' '),
     frame: run[0].frame,
   }));
-  return lines.flatMap((line, index) =>
-    listNames(line.text).map((name) => ({
+  return lines.flatMap((line, index) => {
+    const nextText = lines[index + 1]?.text ?? '';
+    return listNames(line.text).map((name) => ({
       name,
       line,
-      nextText: lines[index + 1]?.text ?? '',
+      nextText: listNames(nextText).length === 0 ? nextText : '',
       precedingDetailCount: lines.slice(0, index).filter(isDetailLine).length,
-    })),
-  );
+    }));
+  });
 }

@@ -22,22 +22,24 @@ export const NON_NAME_WORD = createWordPattern(String.raw`
   illegal law pregnan\w+ poison safe kids government statement information results? analysis
   certificate potency profile cannabinoids? terpenes? terps total moisture pass(?:ed)? analyte
   delta\s?\d tetrahydro\w+ cannabidiol\w* thc\w? cb[dgnc]\w? myrcene limonene caryophyllene pinene linalool humulene terpinolene ocimene
-  www com street ave avenue road rd blvd suite hwy phone tel scan thank made since est
+  www com street ave avenue rd blvd pkwy suite hwy phone tel scan thank made since est
   relax\w* calm\w* uplift\w* euphori\w+ energi[sz]\w+ creative sleepy focused earthy
   dominan\w+ avertissement garde enfants emball\w+ poids
 `);
 
-/** Licence keys follow the holder's name on the same line. */
+/** License keys follow the holder's name on the same line. */
 export const LICENSE_WORD = createWordPattern(String.raw`
-  lic licen[sc]e[de]? permit ubi mmtc registration reg ocm cdph
+  (?:(?:state|retail(?:er)?|dispensary|facility|cultivation|producer|processor)\s)?lic(?:en[sc]e[de]?)?
+  permit ubi mmtc registration reg ocm cdph
 `);
 
 /** Product forms and grades. They stand beside a name and are never part of it. */
 export const FORM_WORD = createWordPattern(String.raw`
-  (?:dried|whole|ground|usable|medical|adult[-\s]use|craft|small|mini)(?=\s?(?:cannabis|mari|flower|bud))
+  (?:dried|whole|ground|usable|medical|adult[-\s]use|craft|small|mini|milled|fine|exotic|pure|raw|organic|natural|quality|select|classic|original)(?=\s?(?:cannabis|mari|flower|bud|pre-?\s?roll|vape|cart|oil|distillate))
   cannabis mari[jh]uana hemp flowers? buds? smalls shake trim popcorn dry\s?leaf s[ée]ch[ée]e?
   pre-?\s?rolls? pre-?\s?rolled joints? blunts? infused prepack(?:aged)? pre-pack eighth quarter
   (?:live|cured)\s?(?:hash\s)?(?:resin|rosin|sugar|badder|batter|budder|sauce|diamonds) liquid\sdiamonds
+  sugar\swax diamonds\s(?:&|and)\ssauce inflorescence ready[-\s]to[-\s](?:use|roll|grind)
   cold\scure (?:bubble\s)?hash(?!\s?plant) resin rosin shatter wax badder budder crumble kief rso
   concentrates? distillate extract oil vapes? vaporizer cartridges? carts? pods? pens? disposable
   all[-\s]in[-\s]one 510 syringe tincture full[-\s]spectrum solventless co2 bho

@@ -7,8 +7,8 @@ const DASH = /[\u2010-\u2015\u2212]/g;
 const APOSTROPHE = /[‘’`]/g;
 const DELTA_SIGN = /[δ∆△▲]/g;
 const DIACRITIC = /[\u0300-\u036f]/g;
-const DECIMAL_WITH_LETTERS =
-  /(?<![a-z\d])[\dolis]{1,3}[.,][\dolis]{1,3}(?= ?(?:%|mg))|(?<![a-z\d])[\dol]{1,3}(?= ?(?:%|mg))/g;
+const NUMBER_WITH_LETTERS =
+  /(?<![a-z\d])(?:[\dolis]{1,3}[.,][\dolis]{1,3}|[\dol]{1,3}|\d{0,2}s[0o]?(?=mg))(?= ?(?:%|mg))/g;
 const DIGIT_BY_LETTER: Record<string, string> = { o: '0', l: '1', i: '1', s: '5' };
 
 /** Applied in order to lowercase text. */
@@ -18,6 +18,7 @@ const REPAIRS = {
   thcAsWord: [/(?<=total ?)the(?![a-z])|\bthe(?=a?:? ?\d{1,2}\.\d{1,3} ?%)/g, 'thc'],
   cbd: [/(?<![a-z])(?:[cg€] ?[b8r] ?d|c[b8][o0p])(?=a?(?![a-z]))/g, 'cbd'],
   milligram: [/(?<=[\d ])(?:rng|m[qj9]|mgs)(?![a-z\d])/g, 'mg'],
+  milliliter: [/(?<=\d ?|mg\/)m[i1!|](?![a-z\d])/g, 'ml'],
   perGram: [/mg ?[/l1i|] ?(?:gram|gm|[gq9])(?![a-z\d])/g, 'mg/g'],
   thousandsSeparator: [/(?<=\b[1-9]),(?=\d{3}(?:\.\d+)? ?mg(?!\/g))/g, ''],
   splitDecimal: [
@@ -66,7 +67,7 @@ function replaceLettersWithDigits(numberText: string): string {
 export function normalizePotencyText(text: string): string {
   const foldedText = foldText(text)
     .replace(DELTA_SIGN, 'd')
-    .replace(DECIMAL_WITH_LETTERS, replaceLettersWithDigits);
+    .replace(NUMBER_WITH_LETTERS, replaceLettersWithDigits);
   return Object.values(REPAIRS).reduce(
     (repairedText, [pattern, replacement]) => repairedText.replace(pattern, replacement),
     foldedText,

@@ -47,6 +47,11 @@ function canPair(upper: Block, lower: Block): boolean {
   return gapRowCount <= (isColumnPair ? MAX_COLUMN_GAP_ROW_COUNT : 0);
 }
 
+/** "Cannabinoids" and "Terpenes" can be the title of a list instead of an analyte with a value. */
+function isSectionTitle(token: Token): boolean {
+  return isAnalyte(token) && (token.analyte === 'cannabinoids' || token.analyte === 'terpenes');
+}
+
 function pairByPosition(labels: AnalyteToken[], values: ValueToken[]): Measurement[] {
   return labels.flatMap((label, index) => {
     const value = values[index];
@@ -79,15 +84,19 @@ function pairBlocks(labelBlock: Block, valueBlock: Block): Measurement[] {
     );
   }
 
-  const hasHeading = labels[0]?.analyte === 'cannabinoids' || labels[0]?.analyte === 'terpenes';
-  return hasHeading && labels.length === values.length + 1
+  return isSectionTitle(labelBlock.firstToken) && labels.length === values.length + 1
     ? pairByPosition(labels.slice(1), values)
     : [];
 }
 
-/** Blocks alternate in a chain. One that both opens and closes with values opens with a stray. */
+/** Blocks of analytes and of values alternate in `chain`, so an odd count leaves one unpaired. */
 function pairChain(chain: Run<Block>): Measurement[] {
-  const blocks = chain.length % 2 === 1 && isValue(chain[0].firstToken) ? chain.slice(1) : chain;
+  const { firstToken } = chain[0];
+  const hasUnpairedBlock = chain.length % 2 === 1;
+  // "Terpenes, 0.8%, Myrcene, 0.4%, Limonene" does not show which analyte has no value.
+  if (hasUnpairedBlock && chain.length > 3 && isSectionTitle(firstToken)) return [];
+
+  const blocks = hasUnpairedBlock && isValue(firstToken) ? chain.slice(1) : chain;
   return blocks.flatMap((upper, index) => {
     const lower = blocks[index + 1];
     if (!lower || index % 2 === 1) return [];

@@ -5,10 +5,12 @@ import { CULTIVAR_WORD, STRAIN_WORD } from './nameVocabulary';
 import type { Row } from './ocrLine';
 import type { LabelContext } from './readLabelContext';
 import { listBrands, removeBrand } from './removeBrand';
-import { hasDescriptor, hasTypeMark } from './splitNames';
+import { hasDescriptor, hasQuantity, hasTypeMark } from './splitNames';
 
 const SCORES = {
   strainWord: 3.5,
+  /** One common noun alone is as often a brand or a form. */
+  singleStrainWord: -1.5,
   typeOnSameLine: 3,
   descriptorOnSameLine: 2,
   typeOnNextLine: 1.5,
@@ -22,16 +24,23 @@ const SCORES = {
   /** Slogans follow the details, and so do barcodes, which OCR reads as large words. */
   afterDetails: -2.5,
   perPrecedingCandidate: -0.4,
+  /** After a brand and a name, the words before a form describe it: "Living Soil Flower". */
+  subtitle: -2,
 };
 /** "Brand Name (H) Flower 3.5g", the title that inventory systems print. */
 const INVENTORY_TITLE = /\([ishl1]?\) ?[a-z][a-z -]{2,24}\d/i;
 const MAX_RELATIVE_HEIGHT = 2.5;
 const MIN_SCORE = -1.6;
 
+function sumScores(features: [isPresent: boolean, score: number][]): number {
+  return features.reduce((sum, [isPresent, score]) => (isPresent ? sum + score : sum), 0);
+}
+
 function scoreText({ name, line, nextText }: NameCandidate, medianHeight: number): number {
   const relativeHeight = Math.min((line.frame?.height ?? 0) / medianHeight, MAX_RELATIVE_HEIGHT);
-  const features: [boolean, number][] = [
+  return sumScores([
     [STRAIN_WORD.test(name), SCORES.strainWord],
+    [STRAIN_WORD.test(name) && !name.includes(' '), SCORES.singleStrainWord],
     [hasTypeMark(line.text), SCORES.typeOnSameLine],
     [!hasTypeMark(line.text) && hasDescriptor(line.text), SCORES.descriptorOnSameLine],
     [hasTypeMark(nextText), SCORES.typeOnNextLine],
@@ -39,15 +48,29 @@ function scoreText({ name, line, nextText }: NameCandidate, medianHeight: number
     [name.includes('&'), SCORES.ampersand],
     [name === name.toLowerCase(), SCORES.lowercase],
     [line.frame !== undefined, (relativeHeight - 1) * SCORES.relativeHeight],
-  ];
-  return features.reduce((sum, [isPresent, score]) => (isPresent ? sum + score : sum), 0);
+  ]);
 }
 
-function scorePosition(candidates: NameCandidate[], index: number, hasBrand: boolean): number {
-  if (index === 0) return hasBrand ? 0 : SCORES.firstWithoutBrand;
-  const isAfterDetails =
-    candidates[index]?.precedingDetailCount !== candidates[0]?.precedingDetailCount;
-  return index * SCORES.perPrecedingCandidate + (isAfterDetails ? SCORES.afterDetails : 0);
+/** `preceding` holds the candidates before this one. */
+function scorePosition(
+  { line, precedingDetailCount }: NameCandidate,
+  preceding: NameCandidate[],
+  hasBrand: boolean,
+): number {
+  const [first] = preceding;
+  if (!first) return hasBrand ? 0 : SCORES.firstWithoutBrand;
+
+  const precedingLineCount = new Set(
+    preceding.map((candidate) => candidate.line).filter((other) => other !== line),
+  ).size;
+  const isAfterName = precedingLineCount >= (hasBrand ? 1 : 2);
+  const hasOnlyForm =
+    hasDescriptor(line.text) && !hasTypeMark(line.text) && !hasQuantity(line.text);
+  return sumScores([
+    [true, preceding.length * SCORES.perPrecedingCandidate],
+    [precedingDetailCount > first.precedingDetailCount, SCORES.afterDetails],
+    [isAfterName && hasOnlyForm, SCORES.subtitle],
+  ]);
 }
 
 /** An inventory title opens with the brand, which is its first word if no other line names it. */
@@ -76,7 +99,8 @@ export function selectStrain(rows: Row[], { form }: LabelContext): string | null
     .map((candidate, index) => ({
       candidate,
       score:
-        scoreText(candidate, medianHeight) + scorePosition(candidates, index, brands.length > 0),
+        scoreText(candidate, medianHeight) +
+        scorePosition(candidate, candidates.slice(0, index), brands.length > 0),
     }))
     .sort((first, second) => second.score - first.score);
 

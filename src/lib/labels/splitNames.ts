@@ -23,6 +23,8 @@ const PRONOUNCEABLE_OR_CODE =
   /[aeiouy][a-z]{2}|[a-z][aeiouy][a-z]|[a-z]{2}[aeiouy]|^[A-Z]{2,4}[ #-]{0,2}\d|^[A-Z]{3,4}$/i;
 /** What OCR makes of a barcode. */
 const BARCODE_NOISE = /^[ilmnhuwvt1 ]+$|^(?:[a-z]{1,3} )+[a-z]{1,2}$/i;
+const STREET_ADDRESS =
+  /\b\d{1,5} ?(?:[a-z\d.]{1,15} ){1,4}(?:street|st|road|dr|lane|ln|way|trail|trl|pike|route|plaza)\b/i;
 const GLUED_KEYWORD = /(cannabis|marijuana|flower|hybrid|indica|sativa|premium|warning)/gi;
 
 const NAME_REPAIRS = {
@@ -42,6 +44,10 @@ function repairName(text: string): string {
 export function hasDescriptor(text: string): boolean {
   const repairedText = repairName(text);
   return [TYPE_MARK, FORM, QUANTITY].some((pattern) => repairedText.search(pattern) >= 0);
+}
+
+export function hasQuantity(text: string): boolean {
+  return repairName(text).search(QUANTITY) >= 0;
 }
 
 export function hasTypeMark(text: string): boolean {
@@ -84,5 +90,5 @@ export function isName(phrase: string): boolean {
 
 /** True if `text` is part of a warning, a measurement or a record. */
 export function isNonName(text: string): boolean {
-  return NON_NAME_WORD.test(repairName(text));
+  return NON_NAME_WORD.test(repairName(text)) || STREET_ADDRESS.test(text);
 }

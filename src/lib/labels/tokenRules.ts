@@ -77,6 +77,11 @@ export const TOKEN_RULES = {
     `(?:top|dominant|primary|main|major|other|added) ?\\d? ?${TERPENES}|${TERPENES} ?profile`,
   ),
   servingCount: createWordRule(`(?:${SERVING_NOUN}|gummie)e?s ?${PER}(?:${PACKAGE_NOUN})`),
+  // Skipped, so that both amounts of "THC 100 mg, 10 pieces, 10 mg each" follow the analyte.
+  pieceCount: createRule(
+    String.raw`(?<=[|,(-] ?)\d{1,3} ?(?:pieces|pcs|count|ct)(?= ?[|,@-])`,
+    () => null,
+  ),
 
   otherCannabinoid: createAnalyteRule(
     'other',
@@ -118,6 +123,8 @@ export const TOKEN_RULES = {
   ),
   servingMultiplier: createBasisRule('serving', `\\d{1,3} ?[x×] ?(?=(?:${NUMBER}) ?mg)`),
   weight: createWordRule(`(?:${NUMBER}) ?(?:g|grams?|[o0]z|ml|fl)${WORD_END}`),
+  // OCR reads "%" as "96", so "0.196" is as likely to be 0.1%.
+  ambiguousDecimal: createRule(String.raw`\d{1,2}\.\d96(?![\d./-])`, () => createValue(null)),
   bareDecimal: createRule(String.raw`\d{1,3}\.\d{1,3}(?![\d./-])`, (match) =>
     createValue(parseAmount(match[0])),
   ),
@@ -126,7 +133,7 @@ export const TOKEN_RULES = {
 
   perServing: createBasisRule(
     'serving',
-    `(?:${PER}(?:${SERVING_NOUN})|each|(?:serving|dose)(?! ?size))${WORD_END}`,
+    `(?:${PER}(?:(?:${NUMBER}) ?(?:ml|g) ?)?(?:${SERVING_NOUN})|each|(?:serving|dose)(?! ?size))${WORD_END}`,
   ),
   // Without an amount after it, a serving size says nothing about the amounts on other rows.
   servingSize: createBasisRule(

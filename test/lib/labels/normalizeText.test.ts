@@ -14,6 +14,8 @@ test.each([
   ['17.52 96', '17.52%'],
   ['17.5296', '17.52%'],
   ['025%', '0.25%'],
+  ['Smg', '5mg'],
+  ['30 mI', '30 ml'],
   ['175 mglg', '175 mg/g'],
 ])('normalizes %j to %j', (text, expected) => {
   expect(normalizePotencyText(text)).toBe(expected);

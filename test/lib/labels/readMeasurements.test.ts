@@ -39,6 +39,7 @@ test.each([
   ['18-24%', 'null percent'],
   ['Not Tested', 'null'],
   ['09%', 'null percent'],
+  ['0.196', 'null'],
 ])('reads the value %j as %s', (value, expected) => {
   expect(describeTexts(`THC: ${value}`)).toBe(`thc ${expected}`);
 });
@@ -62,9 +63,14 @@ test.each([
   [['THC per unit 5 mg', 'THC per package 50 mg']],
   [['5mg THC', 'per serving', '50mg THC', 'per package']],
   [['Per serving  Per package', 'THC  5 mg  50 mg']],
+  [['Each 0.5 mL dose contains:', 'THC 5 mg', 'Per bottle:', 'THC 50 mg']],
   [['mg/serving', 'mg/package', 'THC', '5', '50']],
 ])('tells the serving from the package in %j', (texts) => {
   expect(describeTexts(...texts)).toBe('thc 5 mg serving, thc 50 mg package');
+});
+
+test('reads the amount per piece after a piece count', () => {
+  expect(describeTexts('50mg THC | 10 pieces | 5mg each')).toBe('thc 50 mg, thc 5 mg serving');
 });
 
 test('does not apply a serving size to the amount on another row', () => {
@@ -82,6 +88,12 @@ test.each([
 
 test('does not take the first terpene of a list for the total', () => {
   expect(describeTexts('Terpenes: 0.6% Limonene')).toBe('other 0.6 percent');
+});
+
+test('pairs nothing when a list title could own the first value below it', () => {
+  expect(describeTexts('Terpenes', '0.8%', 'Myrcene', '0.4%', 'Limonene')).toBe(
+    'terpenes null, other null, other null',
+  );
 });
 
 test('pairs nothing when a column has lost a value', () => {

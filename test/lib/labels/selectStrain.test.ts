@@ -16,12 +16,37 @@ describe('selectStrain', () => {
     [['Fernway Hill Night Owl Pre-Roll', 'Fernwav Hill LLC']],
     [['Fernway', 'NightOwl', 'Lineage: Sour Kush x Lemon Haze']],
     [['Night Owl', 'Keep out of reach of children', 'IHIMN']],
+    [['Fernway', 'Night Owl', 'Living Soil Flower']],
+    [['Fernway', 'Sugar Wax', 'Night Owl']],
+    [['Fernway', 'Hand Picked Flower', 'Night Owl (I)']],
+    [['Fernway', 'Night Owl 3 x 0.5g Pre-Rolls']],
+    [['Sundae', 'Night Owl', 'Hybrid']],
+    [['Fernway Buds', 'Retailer Lic #104', 'Night Owl', 'Sativa']],
+    [['Fernway', '12 Cherry Lane', 'Night Owl']],
   ])('finds the name in %j', (texts) => {
     expect(selectStrain(createRows(...texts), { form: 'inhaled' })).toBe('Night Owl');
   });
 
-  test.each(['RS-11', 'Project #4', "Devil's Fruit"])('keeps every character of %j', (name) => {
-    expect(selectStrain(createRows('Fernway', name, 'Hybrid'), { form: 'inhaled' })).toBe(name);
+  test.each(['RS-11', 'Project #4', "Devil's Fruit", 'Gravel Road'])(
+    'keeps every character of %j',
+    (name) => {
+      expect(selectStrain(createRows('Fernway', name, 'Hybrid'), { form: 'inhaled' })).toBe(name);
+    },
+  );
+
+  test('takes a cross for the name in a title with a weight', () => {
+    const rows = createRows('Fernway', 'Night Owl x Lemon Haze - 3.5g');
+
+    expect(selectStrain(rows, { form: 'inhaled' })).toBe('Night Owl x Lemon Haze');
+  });
+
+  test('does not join a lowercase brand to the name below it', () => {
+    const rows = groupRows([
+      createFramedLine('cherry hill', 0, 0, 48),
+      createFramedLine('Night Owl', 0, 60, 48),
+    ]);
+
+    expect(selectStrain(rows, { form: 'inhaled' })).toBe('Night Owl');
   });
 
   test('prefers the larger of two names', () => {
