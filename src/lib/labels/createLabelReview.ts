@@ -5,10 +5,10 @@ import {
 } from '@/src/lib/products/productForm';
 import { MAX_STRAIN_LENGTH, type ProductValues } from '@/src/types/product';
 
-import { groupRows } from './groupRows';
 import { cleanLines } from './normalizeText';
 import type { OcrLine } from './ocrLine';
 import { parseLabel } from './parseLabel';
+import { groupRows } from './rows/groupRows';
 
 export type LabelReview = {
   values: ProductValues;

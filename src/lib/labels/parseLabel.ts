@@ -1,11 +1,11 @@
-import { groupRows } from './groupRows';
 import { cleanLines } from './normalizeText';
 import type { OcrLine } from './ocrLine';
+import { readMeasurements } from './potency/readMeasurements';
+import { resolvePotency, type Potency } from './potency/resolvePotency';
 import { readLabelContext } from './readLabelContext';
-import { readMeasurements } from './readMeasurements';
 import { readProductType, type KnownProductType } from './readProductType';
-import { resolvePotency, type Potency } from './resolvePotency';
-import { selectStrain } from './selectStrain';
+import { groupRows } from './rows/groupRows';
+import { selectStrain } from './strain/selectStrain';
 
 export type ParsedLabel = Potency & { strain: string | null; type: KnownProductType | null };
 

@@ -1,6 +1,6 @@
 import { foldText } from './normalizeText';
 import type { Row } from './ocrLine';
-import type { Measurement } from './tokens';
+import type { Measurement } from './potency/tokens';
 
 export type LabelContext = {
   /** `unknown` is a cannabis label that names no form; `none` is not a cannabis label. */

@@ -1,4 +1,4 @@
-import type { OcrLine } from './ocrLine';
+import type { OcrLine } from '@/src/lib/labels/ocrLine';
 
 /** `thc` and `cbd` are printed without a qualifier. `other` is measured but never reported. */
 export type Analyte =

@@ -1,6 +1,7 @@
-import { isInSameColumn } from './ocrLine';
+import { isInSameColumn } from '@/src/lib/labels/ocrLine';
+import { getLastItem, splitIntoRuns, type Run } from '@/src/lib/labels/splitIntoRuns';
+
 import type { PairedRow } from './pairWithinRow';
-import { getLastItem, splitIntoRuns, type Run } from './splitIntoRuns';
 import {
   createMeasurement,
   isAnalyte,

@@ -1,4 +1,5 @@
-import { getLastItem, splitIntoRuns, type Run } from './splitIntoRuns';
+import { getLastItem, splitIntoRuns, type Run } from '@/src/lib/labels/splitIntoRuns';
+
 import {
   createMeasurement,
   isAnalyte,

@@ -1,13 +1,14 @@
-import { deskewLines } from './deskewLines';
-import { MAX_LINE_LENGTH } from './normalizeText';
+import { MAX_LINE_LENGTH } from '@/src/lib/labels/normalizeText';
 import {
   getCenterY,
   getHorizontalOverlap,
   type FramedLine,
   type OcrLine,
   type Row,
-} from './ocrLine';
-import { getLastItem, splitIntoRuns } from './splitIntoRuns';
+} from '@/src/lib/labels/ocrLine';
+import { getLastItem, splitIntoRuns } from '@/src/lib/labels/splitIntoRuns';
+
+import { deskewLines } from './deskewLines';
 
 /** The three limits are multiples of the smaller height of two lines. */
 const MAX_BASELINE_OFFSET = 0.6;

@@ -1,5 +1,5 @@
-import { groupRows } from '@/src/lib/labels/groupRows';
-import { readMeasurements } from '@/src/lib/labels/readMeasurements';
+import { groupRows } from '@/src/lib/labels/rows/groupRows';
+import { readMeasurements } from '@/src/lib/labels/potency/readMeasurements';
 import { createFramedLine, createLines } from '@/test/support/labelLines';
 
 function describeMeasurements(lines) {

@@ -1,4 +1,4 @@
-import { groupRows } from '@/src/lib/labels/groupRows';
+import { groupRows } from '@/src/lib/labels/rows/groupRows';
 import { createFramedLine, createLines } from '@/test/support/labelLines';
 
 const groupTexts = (lines) => groupRows(lines).map((row) => row.map(({ text }) => text));

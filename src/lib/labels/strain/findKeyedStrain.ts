@@ -1,4 +1,5 @@
-import { isInSameColumn, type Row } from './ocrLine';
+import { isInSameColumn, type Row } from '@/src/lib/labels/ocrLine';
+
 import { isName, splitPhrases } from './splitNames';
 
 const STRAIN_KEY =

@@ -1,9 +1,10 @@
-import { getMedianHeight } from './deskewLines';
+import type { Row } from '@/src/lib/labels/ocrLine';
+import type { LabelContext } from '@/src/lib/labels/readLabelContext';
+import { getMedianHeight } from '@/src/lib/labels/rows/deskewLines';
+
 import { findKeyedStrain } from './findKeyedStrain';
 import { listNameCandidates, type NameCandidate } from './listNameCandidates';
 import { CULTIVAR_WORD, STRAIN_WORD } from './nameVocabulary';
-import type { Row } from './ocrLine';
-import type { LabelContext } from './readLabelContext';
 import { listBrands, removeBrand } from './removeBrand';
 import { hasDescriptor, hasQuantity, hasTypeMark } from './splitNames';
 
@@ -60,16 +61,13 @@ function scorePosition(
   const [first] = preceding;
   if (!first) return hasBrand ? 0 : SCORES.firstWithoutBrand;
 
-  const precedingLineCount = new Set(
-    preceding.map((candidate) => candidate.line).filter((other) => other !== line),
-  ).size;
-  const isAfterName = precedingLineCount >= (hasBrand ? 1 : 2);
+  const isAfterBrandAndName = preceding.filter((other) => other.line !== line).length >= 2;
   const hasOnlyForm =
     hasDescriptor(line.text) && !hasTypeMark(line.text) && !hasQuantity(line.text);
   return sumScores([
     [true, preceding.length * SCORES.perPrecedingCandidate],
     [precedingDetailCount > first.precedingDetailCount, SCORES.afterDetails],
-    [isAfterName && hasOnlyForm, SCORES.subtitle],
+    [isAfterBrandAndName && hasOnlyForm, SCORES.subtitle],
   ]);
 }
 

@@ -1,3 +1,4 @@
+import type { LabelContext } from '@/src/lib/labels/readLabelContext';
 import { MG_PER_GRAM_PER_PCT } from '@/src/lib/products/formatProduct';
 import {
   MAX_CANNABINOID_PCT,
@@ -6,7 +7,6 @@ import {
   type ProductValues,
 } from '@/src/types/product';
 
-import type { LabelContext } from './readLabelContext';
 import { resolveTotal, type Reading } from './resolveTotal';
 import type { Analyte, Measurement } from './tokens';
 

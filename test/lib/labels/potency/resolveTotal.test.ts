@@ -1,4 +1,4 @@
-import { resolveTotal } from '@/src/lib/labels/resolveTotal';
+import { resolveTotal } from '@/src/lib/labels/potency/resolveTotal';
 
 test.each([
   ['a printed total wins', { total: 18.6, plain: 1, acid: 20 }, 18.6],

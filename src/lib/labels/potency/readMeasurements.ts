@@ -1,5 +1,6 @@
+import type { Row } from '@/src/lib/labels/ocrLine';
+
 import { applyHeadings } from './applyHeadings';
-import type { Row } from './ocrLine';
 import { pairAcrossRows } from './pairAcrossRows';
 import { pairWithinRow } from './pairWithinRow';
 import { qualifyRow } from './qualifyRow';
@@ -9,7 +10,8 @@ import { createMeasurement, type Measurement } from './tokens';
 /** Returns every printed amount with its analyte, and a null amount for an analyte without one. */
 export function readMeasurements(rows: Row[]): Measurement[] {
   const tokenRows = rows.map(tokenizeRow).filter((tokens) => tokens.length > 0);
-  const pairedRows = applyHeadings(tokenRows.map(qualifyRow)).map(pairWithinRow);
+  const qualifiedRows = applyHeadings(tokenRows.map(qualifyRow));
+  const pairedRows = qualifiedRows.map(pairWithinRow);
   const measurements = [
     ...pairedRows.flatMap((row) => row.measurements),
     ...pairAcrossRows(pairedRows),

@@ -1,5 +1,6 @@
+import { splitIntoRuns } from '@/src/lib/labels/splitIntoRuns';
+
 import { addQualifiers } from './qualifyRow';
-import { splitIntoRuns } from './splitIntoRuns';
 import { isAnalyte, isValue, type Qualifiers, type Token } from './tokens';
 
 /** The rows after a heading in which its first amount may appear. */

@@ -1,6 +1,7 @@
+import { foldText } from '@/src/lib/labels/normalizeText';
+import type { Row } from '@/src/lib/labels/ocrLine';
+
 import { LICENSE_WORD, STRAIN_WORD } from './nameVocabulary';
-import { foldText } from './normalizeText';
-import type { Row } from './ocrLine';
 import { isCompany, splitPhrases } from './splitNames';
 
 const MAKER_KEY = /^.{0,24}?(?:\bby\b:?|(?:producer|brand|grower|cultivator|manufacturer) ?:) ?/i;

@@ -1,5 +1,6 @@
-import { normalizePotencyText } from './normalizeText';
-import type { OcrLine, Row } from './ocrLine';
+import { normalizePotencyText } from '@/src/lib/labels/normalizeText';
+import type { OcrLine, Row } from '@/src/lib/labels/ocrLine';
+
 import { TOKEN_RULES } from './tokenRules';
 import type { Token, TokenContent } from './tokens';
 

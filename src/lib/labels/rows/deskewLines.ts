@@ -1,4 +1,4 @@
-import { getCenterY, type Frame, type FramedLine } from './ocrLine';
+import { getCenterY, type Frame, type FramedLine } from '@/src/lib/labels/ocrLine';
 
 const SLOPE_STEP = 0.005;
 /** 40 steps are about 11 degrees. */

@@ -1,6 +1,7 @@
+import { isInSameColumn, type OcrLine, type Row } from '@/src/lib/labels/ocrLine';
+import { splitIntoRuns } from '@/src/lib/labels/splitIntoRuns';
+
 import { STRAIN_WORD } from './nameVocabulary';
-import { isInSameColumn, type OcrLine, type Row } from './ocrLine';
-import { splitIntoRuns } from './splitIntoRuns';
 import {
   hasDescriptor,
   hasQuantity,
