@@ -8,13 +8,17 @@ import type { Services } from '@/src/services/services';
 
 import { browserDateTimePicker } from './browserDateTimePicker';
 
-function downloadFile({ fileName, mimeType, contents, encoding }: SharedFile): void {
+/** Opens HTML, which stands in for a PDF, in a new tab, and downloads any other file. */
+function presentFile({ fileName, mimeType, contents, encoding }: SharedFile): void {
   const data =
     encoding === 'base64'
       ? Uint8Array.from(atob(contents), (character) => character.charCodeAt(0))
       : contents;
+  const url = URL.createObjectURL(new Blob([data], { type: mimeType }));
+  if (mimeType === 'text/html') return void window.open(url);
+
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([data], { type: mimeType }));
+  link.href = url;
   link.download = fileName;
   link.click();
 }
@@ -34,10 +38,6 @@ async function pickTextFile(maxByteCount: number): Promise<PickFileResult> {
   return { status: 'picked', text: await file.text() };
 }
 
-function openHtml(html: string): void {
-  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
-}
-
 /** Returns the fakes selected by the URL's query, with sharing, printing and picking made usable. */
 export function createBrowserServices(): Services {
   const options: FakeOptions = Object.fromEntries(new URLSearchParams(window.location.search));
@@ -53,12 +53,8 @@ export function createBrowserServices(): Services {
     dateTimePicker: browserDateTimePicker,
     fileSharing: {
       ...fakes.fileSharing,
-      shareFile: (file) => fakes.fileSharing.shareFile(file).then(() => downloadFile(file)),
+      shareFile: (file) => fakes.fileSharing.shareFile(file).then(() => presentFile(file)),
       pickTextFile,
-    },
-    pdfPrinter: {
-      ...fakes.pdfPrinter,
-      sharePdf: (pdf) => fakes.pdfPrinter.sharePdf(pdf).then(() => openHtml(pdf.html)),
     },
   };
 }

@@ -1,3 +1,5 @@
+import type { PdfPrinter } from '@/src/services/pdfPrinter';
+
 import { createFakeAuthentication, type FakeAuthentication } from './fakeAuthentication';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { createFakeCrisisLinks, type FakeCrisisLinks } from './fakeCrisisLinks';
@@ -6,7 +8,7 @@ import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import { createFakeOcr, type FakeOcr } from './fakeOcr';
 import type { FakeOptions } from './fakeOptions';
-import { createFakePdfPrinter, type FakePdfPrinter } from './fakePdfPrinter';
+import { createFakePdfPrinter } from './fakePdfPrinter';
 import { createFakePhotos, type FakePhotos } from './fakePhotos';
 import { createFakeScreenReader, type FakeScreenReader } from './fakeScreenReader';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
@@ -19,7 +21,7 @@ export type FakeServices = {
   fileSharing: FakeFileSharing;
   notifications: FakeNotifications;
   ocr: FakeOcr;
-  pdfPrinter: FakePdfPrinter;
+  pdfPrinter: PdfPrinter;
   photos: FakePhotos;
   screenReader: FakeScreenReader;
   storage: FakeStorage;

@@ -1,19 +1,14 @@
-import type { PdfDocument, PdfPrinter } from '@/src/services/pdfPrinter';
+import type { PdfPrinter } from '@/src/services/pdfPrinter';
 
 import type { FakeOptions } from './fakeOptions';
 
-export type FakePdfPrinter = PdfPrinter & { sharedDocuments: PdfDocument[] };
-
-/** Options: `print=failed`. */
-export function createFakePdfPrinter(options: FakeOptions): FakePdfPrinter {
-  const sharedDocuments: PdfDocument[] = [];
+/** Returns the HTML in place of a PDF. Options: `print=failed`. */
+export function createFakePdfPrinter(options: FakeOptions): PdfPrinter {
   return {
-    sharedDocuments,
-    sharePdf(pdfDocument) {
-      if (options.print === 'failed') return Promise.reject(new Error('sharePdf failed'));
-      sharedDocuments.push(pdfDocument);
-      return Promise.resolve();
-    },
+    printPdf: ({ fileName, html }) =>
+      options.print === 'failed'
+        ? Promise.reject(new Error('printPdf failed'))
+        : Promise.resolve({ fileName, mimeType: 'text/html', contents: html, encoding: 'utf8' }),
     clearCache: () => {},
   };
 }

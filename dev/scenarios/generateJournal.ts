@@ -37,7 +37,9 @@ function generateBreak(random: Random, startDate: string): ToleranceBreak {
     goalDays: BREAK_DAY_COUNT,
     startDate,
     status: 'completed',
-    checkedDays: Array.from({ length: BREAK_DAY_COUNT }, (_, i) => addDaysToDate(startDate, i)),
+    checkedDays: Array.from({ length: BREAK_DAY_COUNT }, (_, index) =>
+      addDaysToDate(startDate, index),
+    ),
     endedAt: generateRecordFields(random, endDate, 21).createdAt,
   };
 }
@@ -46,7 +48,9 @@ function generateBreak(random: Random, startDate: string): ToleranceBreak {
 export function generateJournal(options: JournalOptions): Journal {
   const { today, dayCount, sessionCount, checkInRate, seed } = options;
   const random = createRandom(seed);
-  const dates = Array.from({ length: dayCount }, (_, i) => addDaysToDate(today, i - dayCount));
+  const dates = Array.from({ length: dayCount }, (_, index) =>
+    addDaysToDate(today, index - dayCount),
+  );
   const pastBreak = generateBreak(random, addDaysToDate(today, -DAYS_FROM_BREAK_TO_TODAY));
 
   const checkIns = dates.flatMap((date, index) => {

@@ -5,6 +5,7 @@ import { captureRef } from 'react-native-view-shot';
 import { createCardHtml } from '@/src/lib/emergencyCard/createCardHtml';
 import type { CardContent } from '@/src/lib/emergencyCard/getCardContent';
 
+import { useDeferredShare } from './useDeferredShare';
 import { useExclusiveTask } from './useExclusiveTask';
 import { useServices } from './useServices';
 
@@ -22,10 +23,11 @@ type CardSharing = {
 
 /** `cardRef` is the opaque view that shows `content`; the image is a capture of it. */
 export function useCardSharing(content: CardContent, cardRef: RefObject<View | null>): CardSharing {
-  const { fileSharing, pdfPrinter } = useServices();
+  const { pdfPrinter } = useServices();
+  const shareFile = useDeferredShare();
   const [failedFormat, setFailedFormat] = useState<CardFormat | null>(null);
 
-  async function shareImage(): Promise<void> {
+  async function shareImage(signal: AbortSignal): Promise<void> {
     setFailedFormat(null);
     const contents = await captureRef(cardRef, {
       format: 'png',
@@ -34,20 +36,14 @@ export function useCardSharing(content: CardContent, cardRef: RefObject<View | n
       // On iOS a view taller than the screen is otherwise captured blank.
       useRenderInContext: true,
     });
-    await fileSharing.shareFile({
-      fileName: `${FILE_BASE_NAME}.png`,
-      mimeType: 'image/png',
-      contents,
-      encoding: 'base64',
-    });
+    const fileName = `${FILE_BASE_NAME}.png`;
+    await shareFile({ fileName, mimeType: 'image/png', contents, encoding: 'base64' }, signal);
   }
 
-  function sharePdf(): Promise<void> {
+  async function sharePdf(signal: AbortSignal): Promise<void> {
     setFailedFormat(null);
-    return pdfPrinter.sharePdf({
-      fileName: `${FILE_BASE_NAME}.pdf`,
-      html: createCardHtml(content),
-    });
+    const pdfDocument = { fileName: `${FILE_BASE_NAME}.pdf`, html: createCardHtml(content) };
+    await shareFile(await pdfPrinter.printPdf(pdfDocument), signal);
   }
 
   const tasks = {

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
+import { MS_PER_MINUTE } from '@/src/constants/time';
 import { refreshClock } from '@/src/stores/clockStore';
 
 import { useForeground } from './useAppStateChange';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Refreshes the clock store at the start of every minute, midnight included, and on foreground. */
 export function useClockRefresh(): void {

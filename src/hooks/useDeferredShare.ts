@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import type { SharedFile } from '@/src/services/fileSharing';
-import { useCrisisFallbackStore } from '@/src/stores/crisisFallbackStore';
+import { useIsCrisisFallbackOpen } from '@/src/stores/crisisFallbackStore';
 import { useLockStatus } from '@/src/stores/lockStore';
 import { useIsPlayerOpen } from '@/src/stores/playerStore';
 
@@ -10,14 +10,15 @@ import { useServices } from './useServices';
 function useIsJournalCovered(): boolean {
   const lockStatus = useLockStatus();
   const isPlayerOpen = useIsPlayerOpen();
-  const hasCrisisFallback = useCrisisFallbackStore(({ failedAction }) => failedAction !== null);
-  return lockStatus !== 'unlocked' || isPlayerOpen || hasCrisisFallback;
+  const isFallbackOpen = useIsCrisisFallbackOpen();
+  return lockStatus !== 'unlocked' || isPlayerOpen || isFallbackOpen;
 }
 
 /**
- * Returns a function that shares a file which took seconds to prepare. The system draws the share
- * sheet above the whole app, so the function waits while the lock, an exercise or the crisis
- * fallback is shown. It rejects if `signal` was aborted. Only one call may be pending at a time.
+ * Returns the function through which every file is shared. A file can take seconds to prepare, and
+ * the system draws the share sheet above the whole app, so the function waits while the lock, an
+ * exercise or the crisis fallback is shown. It rejects if `signal` was aborted. Only one call may be
+ * pending at a time.
  */
 export function useDeferredShare(): (file: SharedFile, signal: AbortSignal) => Promise<void> {
   const { fileSharing } = useServices();

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
+import { MS_PER_SECOND } from '@/src/constants/time';
 import type { Playback } from '@/src/lib/coping/playback';
-import { MS_PER_SECOND } from '@/src/lib/coping/timeline';
 import { advancePlayer, pausePlayer } from '@/src/stores/playerStore';
 
 import { useAppStateChange } from './useAppStateChange';

@@ -1,7 +1,8 @@
 import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
 
-import { BREATHING_TOOL_ID, GROUNDING_TOOL_ID, openPlayer } from '@/src/stores/playerStore';
+import { BREATHING_TOOL_ID, GROUNDING_TOOL_ID } from '@/src/lib/coping/copingTools';
+import { openPlayer } from '@/src/stores/playerStore';
 
 const TOOL_ID_BY_PATH = new Map([
   ['breathe', BREATHING_TOOL_ID],

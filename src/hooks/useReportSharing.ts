@@ -6,6 +6,7 @@ import { getJournal } from '@/src/stores/persistence/storeRegistry';
 import { useReportFields } from '@/src/stores/reportStore';
 import type { ReportFields } from '@/src/types/report';
 
+import { useDeferredShare } from './useDeferredShare';
 import { useExclusiveTask } from './useExclusiveTask';
 import { useServices } from './useServices';
 
@@ -25,11 +26,12 @@ export function useReportSharing(
   onRejected: (field: ReportRejection['field']) => void,
 ): ReportSharing {
   const { pdfPrinter } = useServices();
+  const shareFile = useDeferredShare();
   const fields = useReportFields();
   const today = useToday();
   const [failure, setFailure] = useState<{ fields: ReportFields; errors: ReportErrors }>();
 
-  async function printReport(): Promise<void> {
+  async function printReport(signal: AbortSignal): Promise<void> {
     const result = createReport(getJournal(), today);
     if (result.status === 'rejected') {
       setFailure({ fields, errors: { [result.field]: result.message } });
@@ -37,7 +39,7 @@ export function useReportSharing(
       return;
     }
     setFailure(undefined);
-    await pdfPrinter.sharePdf({ fileName: result.fileName, html: result.html });
+    await shareFile(await pdfPrinter.printPdf(result), signal);
   }
 
   const { isRunning, startTask } = useExclusiveTask(printReport, () =>

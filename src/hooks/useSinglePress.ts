@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { DOUBLE_TAP_WINDOW_MS } from './useDoubleTapGuard';
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/constants/time';
 
 /** Wraps the handler of a control that stays mounted, so that a double tap calls it once. */
 export function useSinglePress(onPress: () => void): () => void {

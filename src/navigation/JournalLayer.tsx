@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { DialogHost } from '@/src/components/app/DialogHost';
-import { ErrorBoundary } from '@/src/components/app/ErrorBoundary';
 import { NoticeArea } from '@/src/components/app/NoticeArea';
 import { ToastHost } from '@/src/components/app/ToastHost';
+import { ErrorBoundary } from '@/src/components/ui/ErrorBoundary';
 import { LoadingScreen } from '@/src/screens/LoadingScreen';
 import { RecoveryScreen } from '@/src/screens/RecoveryScreen';
 import { useStorageStatusStore } from '@/src/stores/storageStatusStore';

@@ -28,6 +28,7 @@ import { useSetting } from '@/src/stores/settingsStore';
 
 import { createNavigationTheme } from './createNavigationTheme';
 import { linking } from './linking';
+import { RouteLayout } from './RouteLayout';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -67,6 +68,7 @@ export function RootNavigator({ isRetry }: Props): ReactElement {
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
+        screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         {isOnboarded ? (

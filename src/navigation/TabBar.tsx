@@ -1,12 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
-import { TouchShield } from '@/src/components/ui/TouchShield';
 
 import type { TabParamList } from './routes';
 
@@ -19,8 +17,6 @@ const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: Ic
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const isFocused = useIsFocused();
-
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-content flex-row self-center">
@@ -45,8 +41,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           );
         })}
       </View>
-      {/* The bar appears under a closing screen's footer button, which may be tapped twice. */}
-      {isFocused && <TouchShield />}
     </View>
   );
 }

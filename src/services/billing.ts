@@ -1,6 +1,6 @@
 import { getNetworkStateAsync } from 'expo-network';
 
-export type Tip = { productId: string; localizedPrice: string };
+type Tip = { productId: string; localizedPrice: string };
 export type PurchaseResult = 'purchased' | 'cancelled' | 'failed';
 
 /** The app store's billing, for one consumable product. */

@@ -1,7 +1,6 @@
-import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
-
-import { getExportDirectory, openShareSheet, prepareExportFile } from './exportDirectory';
+import { Directory, File, Paths } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import { Dimensions, Platform } from 'react-native';
 
 export type SharedFile = {
   fileName: string;
@@ -20,6 +19,31 @@ export interface FileSharing {
   pickTextFile(maxByteCount: number): Promise<PickFileResult>;
   /** Removes shared files, PDFs included, that are at least `minAgeMs` old. 0 removes all. */
   removeExports(minAgeMs: number): void;
+}
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+}
+
+/** Returns a handle to `fileName` in the export directory, with any earlier file removed. */
+function prepareExportFile(fileName: string): File {
+  const directory = getExportDirectory();
+  directory.create({ idempotent: true });
+  const file = new File(directory, fileName);
+  if (file.exists) file.delete();
+  return file;
+}
+
+/** Resolves the same for a share and a cancel, and on Android possibly before `file` is read. */
+async function openShareSheet(file: File, mimeType: string): Promise<void> {
+  // iPad presents the sheet as a popover. Every share button is at the bottom center.
+  const { width, height } = Dimensions.get('window');
+  await Sharing.shareAsync(file.uri, {
+    mimeType,
+    anchor: { x: width / 2, y: height - 100, width: 1, height: 1 },
+  });
 }
 
 export const deviceFileSharing: FileSharing = {

@@ -3,13 +3,15 @@ import * as Print from 'expo-print';
 
 import { PAGE_MARGIN_POINTS } from '@/src/lib/pdf/createPrintDocument';
 
-import { openShareSheet, prepareExportFile, removeCacheDirectory } from './exportDirectory';
+import type { SharedFile } from './fileSharing';
+import { rejectAfterTimeout } from './rejectAfterTimeout';
+import { removeCacheDirectory } from './removeCacheDirectory';
 
-export type PdfDocument = { fileName: string; html: string };
+type PdfDocument = { fileName: string; html: string };
 
 export interface PdfPrinter {
-  /** Prints `html` to a US Letter PDF and opens the share sheet. Rejects if either step fails. */
-  sharePdf(pdfDocument: PdfDocument): Promise<void>;
+  /** Prints `html` to a US Letter PDF, and leaves no file behind. Rejects on failure. */
+  printPdf(pdfDocument: PdfDocument): Promise<SharedFile>;
   /** Removes the output of prints that were interrupted or timed out. */
   clearCache(): void;
 }
@@ -17,27 +19,18 @@ export interface PdfPrinter {
 /** On Android a layout failure leaves the print pending forever. */
 const PRINT_TIMEOUT_MS = 60_000;
 
-function printWithTimeout(html: string): Promise<Print.FilePrintResult> {
-  const margin = PAGE_MARGIN_POINTS;
-  const margins = { top: margin, right: margin, bottom: margin, left: margin };
-
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`printToFileAsync timed out after ${PRINT_TIMEOUT_MS} ms`)),
+export const devicePdfPrinter: PdfPrinter = {
+  async printPdf({ fileName, html }) {
+    const margin = PAGE_MARGIN_POINTS;
+    const margins = { top: margin, right: margin, bottom: margin, left: margin };
+    const { uri } = await rejectAfterTimeout(
+      Print.printToFileAsync({ html, margins }),
       PRINT_TIMEOUT_MS,
     );
-    void Print.printToFileAsync({ html, margins })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
-
-export const devicePdfPrinter: PdfPrinter = {
-  async sharePdf({ fileName, html }) {
-    const { uri } = await printWithTimeout(html);
-    const file = prepareExportFile(fileName);
-    await new File(uri).move(file);
-    await openShareSheet(file, 'application/pdf');
+    const file = new File(uri);
+    const contents = await file.base64();
+    file.delete();
+    return { fileName, mimeType: 'application/pdf', contents, encoding: 'base64' };
   },
   clearCache: () => removeCacheDirectory('Print'),
 };

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
-import { removeCacheDirectory } from './exportDirectory';
+import { removeCacheDirectory } from './removeCacheDirectory';
 
 export type PhotoSource = 'camera' | 'gallery';
 type Photo = { uri: string; width: number; height: number };

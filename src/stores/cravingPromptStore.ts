@@ -1,8 +1,9 @@
 import { createStore } from 'zustand';
 
 import { pickCravingPrompt } from '@/src/lib/breaks/pickCravingPrompt';
+import { URGE_SURFING_TOOL_ID } from '@/src/lib/coping/copingTools';
 
-import { openPlayer, URGE_SURFING_TOOL_ID } from './playerStore';
+import { openPlayer } from './playerStore';
 
 const cravingPromptStore = createStore<{ lastPrompt?: string }>(() => ({}));
 

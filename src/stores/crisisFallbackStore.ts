@@ -8,6 +8,10 @@ export const useCrisisFallbackStore = create<{ failedAction: CrisisAction | null
   failedAction: null,
 }));
 
+export function useIsCrisisFallbackOpen(): boolean {
+  return useCrisisFallbackStore(({ failedAction }) => failedAction !== null);
+}
+
 export function showCrisisFallback(failedAction: CrisisAction): void {
   useCrisisFallbackStore.setState({ failedAction });
 }

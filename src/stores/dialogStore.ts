@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
-export type DialogAction<ActionId extends string = string> = {
+type DialogAction<ActionId extends string = string> = {
   id: ActionId;
   label: string;
   variant?: 'primary' | 'secondary' | 'danger' | 'plain';

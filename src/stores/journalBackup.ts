@@ -2,7 +2,12 @@ import { mergeJournal } from '@/src/lib/backup/mergeJournal';
 import { readQuarantine, writeQuarantine } from '@/src/lib/backup/quarantineStorage';
 import { toTimestamp } from '@/src/lib/dates/localDate';
 import type { KeyValueStorage } from '@/src/lib/storage/keyValueStorage';
-import { getCheckInKey, getCopingRunKey, getSessionKey } from '@/src/lib/storage/storageKeys';
+import {
+  getCheckInKey,
+  getCopingRunKey,
+  getProductKey,
+  getSessionKey,
+} from '@/src/lib/storage/storageKeys';
 import type { Backup } from '@/src/types/backup';
 import type { Journal } from '@/src/types/journal';
 
@@ -36,8 +41,9 @@ export async function restoreBackup(storage: KeyValueStorage, backup: Backup): P
 }
 
 /** Throws for a local record that has no storage key, which would stop `replaceJournal` midway. */
-function assertStorageKeys({ checkIns, sessions, copingRuns }: Journal): void {
+function assertStorageKeys({ checkIns, products, sessions, copingRuns }: Journal): void {
   checkIns.forEach(getCheckInKey);
+  products.forEach(getProductKey);
   sessions.forEach(getSessionKey);
   copingRuns.forEach(getCopingRunKey);
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/constants/time';
 import { getCopingTool, isSleepTool } from '@/src/lib/coping/copingTools';
 import {
   advancePlayback,
@@ -17,12 +18,6 @@ import type { CopingScript } from '@/src/types/copingTool';
 
 import { copingRunStore, logCopingRunStart, updateCopingRun } from './copingRunStore';
 
-export const BREATHING_TOOL_ID = 'slow-breathing';
-export const GROUNDING_TOOL_ID = 'five-senses';
-export const URGE_SURFING_TOOL_ID = 'urge-surfing';
-
-/** A run that is replaced sooner was a double tap that landed on two buttons. */
-const MIN_REPLACED_RUN_MS = 400;
 /** A run that is ended sooner is too short to ask about, so End closes the player. */
 const MIN_RATED_RUN_MS = 10_000;
 
@@ -57,9 +52,10 @@ function createActiveRun({ toolId, prompt }: PlayerRequest, script: CopingScript
   return { record: logCopingRunStart(toolId), script, playback };
 }
 
+/** A run that is replaced at once was a double tap that landed on two buttons. */
 function removeAccidentalRun({ record, playback }: ActiveRun): void {
   const { elapsedMs } = advancePlayback(playback, Date.now());
-  if (!record.completed && elapsedMs < MIN_REPLACED_RUN_MS) copingRunStore.removeRecord(record);
+  if (!record.completed && elapsedMs < DOUBLE_TAP_WINDOW_MS) copingRunStore.removeRecord(record);
 }
 
 /**

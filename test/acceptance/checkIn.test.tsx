@@ -4,14 +4,13 @@ import { Platform } from 'react-native';
 import { checkInStore } from '@/src/stores/checkInStore';
 import {
   completeCheckIn,
-  getRadio,
   pressStepButton,
   rateClusters,
   selectAnswer,
   waitForStep,
 } from '@/test/support/checkInFlow';
 import { createCheckIn, NOW, TODAY } from '@/test/support/factories';
-import { getButton, pressDialogButton } from '@/test/support/queries';
+import { getButton, getRadio } from '@/test/support/queries';
 import {
   advanceTime,
   openLink,
@@ -136,8 +135,7 @@ describe('steps', () => {
     const { user } = await startCheckIn();
     await user.press(getRadio(/^Moderately/));
     await advanceTime(delayMs);
-
-    await user.press(getRadio(/^Quite a bit/));
+    await user.pressWithoutWaiting(getRadio(/^Quite a bit/));
     await waitForStep();
 
     expectStep(2);
@@ -148,7 +146,7 @@ describe('steps', () => {
     const { user } = await resumeDraft({ step: TRIGGERS_STEP });
 
     await user.press(getButton('Next'));
-    await user.press(getButton('Finish'));
+    await user.pressWithoutWaiting(getButton('Finish'));
 
     expect(checkInStore.getData()).toMatchObject([{ status: 'draft' }]);
   });
@@ -230,10 +228,11 @@ describe('sleep and triggers', () => {
     expect(services.screenReader.announcements.at(-1)).toBe('6.5 hours');
   });
 
-  test('Had nightmares is stored', async () => {
+  test('Had nightmares stays on after a double tap', async () => {
     const { user } = await resumeDraft({ step: SLEEP_STEP });
 
     await user.press(screen.getByRole('switch', { name: 'Had nightmares' }));
+    await user.pressWithoutWaiting(screen.getByRole('switch', { name: 'Had nightmares' }));
 
     expect(checkInStore.getData()).toMatchObject([{ hadNightmares: true }]);
   });
@@ -288,7 +287,7 @@ describe('editing', () => {
     const { user } = await editCheckIn();
     await openLink('/history');
     await user.press(getButton('Delete check-in'));
-    await pressDialogButton(user, 'Delete');
+    await user.press(getButton('Delete'));
 
     await user.press(getButton('Back'));
 

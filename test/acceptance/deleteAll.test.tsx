@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_WINDOW_MS } from '@/src/hooks/useDoubleTapGuard';
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/constants/time';
 import { getJournal } from '@/src/stores/persistence/storeRegistry';
 import { EMPTY_JOURNAL } from '@/src/types/journal';
 import { parseValidBackup, readBackupFixture } from '@/test/support/backups';
 import { createCheckIn, createSession } from '@/test/support/factories';
-import { getButton, pressDialogButton, queryButton } from '@/test/support/queries';
+import { getButton, getHeading, getRadio, queryButton } from '@/test/support/queries';
 import { advanceTime, openLink, renderApp } from '@/test/support/renderApp';
 
 const DELETE_ALL_PATH = '/settings/delete-all';
@@ -19,7 +19,7 @@ async function confirmDeletion(user, confirmation = 'DELETE') {
 
 async function completeOnboarding(user) {
   for (let stepIndex = 0; stepIndex < 4; stepIndex++) {
-    await pressDialogButton(user, /^(Continue|Finish)$/);
+    await user.press(getButton(/^(Continue|Finish)$/));
   }
 }
 
@@ -35,7 +35,7 @@ test('check 12: delete all returns to onboarding, and the lists are empty', asyn
   await completeOnboarding(user);
   expect(screen.getByText('No check-in today')).toBeOnTheScreen();
   await openLink('/sessions');
-  expect(screen.getByRole('heading', { name: 'No sessions yet' })).toBeOnTheScreen();
+  expect(getHeading('No sessions yet')).toBeOnTheScreen();
 });
 
 test('clears every key, notification and cached file', async () => {
@@ -89,7 +89,7 @@ test('retries after a key could not be removed', async () => {
   expect(screen.getByText(/^Still on this phone: part of your journal\./)).toBeOnTheScreen();
 
   services.storage.isWriteFailing = () => false;
-  await pressDialogButton(user, 'Try again');
+  await user.press(getButton('Try again'));
   await advanceTime(0);
 
   expect(services.storage.values.size).toBe(0);
@@ -110,7 +110,7 @@ describe('the recovery screen', () => {
 
   async function makePlainBackup({ user, services }) {
     await user.press(getButton(/^Make a backup/));
-    await user.press(screen.getByRole('radio', { name: /^Without a password/ }));
+    await user.press(getRadio(/^Without a password/));
     await user.press(getButton('Make backup'));
     await advanceTime(DOUBLE_TAP_WINDOW_MS);
     return parseValidBackup(services.fileSharing.sharedFiles[0].contents);

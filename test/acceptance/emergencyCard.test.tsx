@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { PALETTES } from '@/src/constants/theme';
 import { EMPTY_EMERGENCY_CARD } from '@/src/types/emergencyCard';
+import { pressButtons, swipeBack } from '@/test/support/gestures';
 import { getButton } from '@/test/support/queries';
-import { openLink, pressAndroidBack } from '@/test/support/renderApp';
-import { pressButtons, renderSubScreen, swipeBack } from '@/test/support/subScreens';
+import { openLink, pressAndroidBack, renderApp, suspendAppUntil } from '@/test/support/renderApp';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
@@ -15,7 +15,7 @@ const OTHER_HEADINGS = /What calms me|Please don’t|Who to call|Conditions|Medi
 
 function renderCard(fields = {}, options = {}) {
   const emergencyCard = { ...EMPTY_EMERGENCY_CARD, ...fields };
-  return renderSubScreen({ path: '/emergency-card', journal: { emergencyCard }, ...options });
+  return renderApp({ path: '/emergency-card', journal: { emergencyCard }, ...options });
 }
 
 beforeEach(() => jest.mocked(captureRef).mockReset().mockResolvedValue(PNG_BASE64));
@@ -35,7 +35,7 @@ describe('with only a safe place filled in', () => {
 
     await pressButtons(user, 'Share PDF');
 
-    const [{ html }] = services.pdfPrinter.sharedDocuments;
+    const [{ contents: html }] = services.fileSharing.sharedFiles;
     expect(html).toMatch(/My safe place.*The back porch/);
     expect(html).not.toMatch(OTHER_HEADINGS);
   });
@@ -121,7 +121,24 @@ test('further taps share nothing while a share is pending', async () => {
   await pressButtons(user, 'Share image', 'Share image', 'Share PDF');
 
   expect(captureRef).toHaveBeenCalledTimes(1);
-  expect(services.pdfPrinter.sharedDocuments).toEqual([]);
+  expect(services.fileSharing.sharedFiles).toEqual([]);
+});
+
+test('an image that is finished while the app is locked is shared only after unlocking', async () => {
+  let finishCapture;
+  jest.mocked(captureRef).mockReturnValue(new Promise((resolve) => (finishCapture = resolve)));
+  const { user, services } = await renderCard(
+    { name: 'Sam' },
+    { settings: { appLockEnabled: true } },
+  );
+  await pressButtons(user, 'Unlock', 'Share image');
+
+  await suspendAppUntil('2027-01-10T10:00:00-08:00');
+  await act(async () => finishCapture(PNG_BASE64));
+  expect(services.fileSharing.sharedFiles).toEqual([]);
+
+  await pressButtons(user, 'Unlock');
+  expect(services.fileSharing.sharedFiles).toHaveLength(1);
 });
 
 test('a double tap shares once, even if the share sheet resolves at once', async () => {
@@ -130,7 +147,7 @@ test('a double tap shares once, even if the share sheet resolves at once', async
   await user.press(getButton('Share PDF'));
   await user.press(getButton('Share PDF'));
 
-  expect(services.pdfPrinter.sharedDocuments).toHaveLength(1);
+  expect(services.fileSharing.sharedFiles).toHaveLength(1);
 });
 
 test.each([

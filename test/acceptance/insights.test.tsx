@@ -4,7 +4,7 @@ import { Line, Scatter } from 'victory-native';
 import { generateJournal } from '@/dev/scenarios/generateJournal';
 import { addDaysToDate } from '@/src/lib/dates/dayIndex';
 import { sessionStore } from '@/src/stores/sessionStore';
-import { completeCheckIn, getRadio } from '@/test/support/checkInFlow';
+import { completeCheckIn } from '@/test/support/checkInFlow';
 import {
   createBreak,
   createCheckInWithSeverity,
@@ -12,7 +12,7 @@ import {
   createSession,
   TODAY,
 } from '@/test/support/factories';
-import { getButton, queryButton } from '@/test/support/queries';
+import { getButton, getHeading, getRadio, queryButton } from '@/test/support/queries';
 import { renderApp, suspendAppUntil } from '@/test/support/renderApp';
 
 const TOO_FEW_MESSAGE = 'Log a few more days to see patterns.';
@@ -63,7 +63,7 @@ test.each(['History', 'Report'])('the header opens %s', async (name) => {
 
   await user.press(getButton(name));
 
-  expect(screen.getByRole('heading', { name: new RegExp(name, 'i') })).toBeOnTheScreen();
+  expect(getHeading(new RegExp(name, 'i'))).toBeOnTheScreen();
 });
 
 describe('trend', () => {

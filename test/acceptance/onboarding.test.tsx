@@ -1,18 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { DOUBLE_TAP_WINDOW_MS } from '@/src/hooks/useDoubleTapGuard';
+import { ToastHost } from '@/src/components/app/ToastHost';
 import { emergencyCardStore } from '@/src/stores/emergencyCardStore';
-import { getButton, pressDialogButton } from '@/test/support/queries';
-import { advanceTime, pressAndroidBack, renderApp } from '@/test/support/renderApp';
+import { showToast } from '@/src/stores/toastStore';
+import { getButton } from '@/test/support/queries';
+import { pressAndroidBack, renderApp } from '@/test/support/renderApp';
 
 /** Launches a fresh install and continues to `stepNumber`. */
 async function renderStep(stepNumber) {
   const app = await renderApp({ arrange: ({ storage }) => storage.values.clear() });
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
   for (let index = 1; index < stepNumber; index++) {
     await app.user.press(getButton('Continue'));
-    await advanceTime(DOUBLE_TAP_WINDOW_MS);
   }
   return app;
 }
@@ -42,7 +41,7 @@ test('a double tap on Continue does not skip the crisis line', async () => {
   const { user } = await renderStep(1);
 
   await user.press(getButton('Continue'));
-  await user.press(getButton('Continue'));
+  await user.pressWithoutWaiting(getButton('Continue'));
 
   expect(screen.getByLabelText('Step 2 of 4')).toBeOnTheScreen();
 });
@@ -51,7 +50,7 @@ test('a double tap on Continue does not press a control of the next step', async
   const { user } = await renderStep(1);
 
   await user.press(getButton('Continue'));
-  await user.press(getButton('Test the call button'));
+  await user.pressWithoutWaiting(getButton('Test the call button'));
 
   expect(screen.queryByText('What Call does')).not.toBeOnTheScreen();
 });
@@ -60,9 +59,21 @@ test('a double tap on Back returns by one step', async () => {
   const { user } = await renderStep(4);
 
   await user.press(getButton('Back'));
-  await user.press(getButton('Back'));
+  await user.pressWithoutWaiting(getButton('Back'));
 
   expect(screen.getByLabelText('Step 3 of 4')).toBeOnTheScreen();
+});
+
+test('a toast is shown above the footer', async () => {
+  await renderStep(1);
+  fireEvent(getButton('Continue'), 'layout', { nativeEvent: { layout: { height: 130 } } });
+
+  act(() => showToast('Deleted'));
+
+  const positionedViews = screen
+    .UNSAFE_getByType(ToastHost)
+    .findAll(({ props }) => props.style?.bottom);
+  expect(positionedViews[0].props.style.bottom).toBeGreaterThan(130);
 });
 
 test('Back returns to the previous step', async () => {
@@ -89,7 +100,7 @@ test('the call test opens the dialer only after a second choice', async () => {
   await user.press(getButton('Test the call button'));
   expect(services.crisisLinks.requestedUrls).toEqual([]);
 
-  await pressDialogButton(user, 'Open my dialer');
+  await user.press(getButton('Open my dialer'));
   expect(services.crisisLinks.requestedUrls).toEqual(['tel:988']);
 });
 

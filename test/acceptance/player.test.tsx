@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { copingRunStore } from '@/src/stores/copingRunStore';
 import { NOW } from '@/test/support/factories';
-import { getButton, pressDialogButton, queryButton } from '@/test/support/queries';
+import { getButton, getHeading, queryButton } from '@/test/support/queries';
 import {
   advanceTime,
   openLink,
@@ -14,10 +14,6 @@ import {
 
 function getLoggedRuns() {
   return copingRunStore.getData().map(({ toolId, completed }) => ({ toolId, completed }));
-}
-
-function getHeading(name: string) {
-  return screen.getByRole('heading', { name });
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -82,7 +78,7 @@ describe('progress', () => {
   test('a double tap on Pause leaves the tool paused', async () => {
     const { user } = await renderApp({ path: '/breathe' });
 
-    await pressDialogButton(user, 'Pause');
+    await user.press(getButton('Pause'));
     await user.press(getButton('Resume'));
 
     expect(screen.getByText(/^Paused/)).toBeOnTheScreen();
@@ -90,7 +86,7 @@ describe('progress', () => {
 
   test('Breathe Now resumes paused breathing', async () => {
     const { user } = await renderApp({ path: '/breathe' });
-    await pressDialogButton(user, 'Pause');
+    await user.press(getButton('Pause'));
 
     await user.press(getButton('Breathe Now'));
 
@@ -104,7 +100,7 @@ describe('closing', () => {
     await user.type(screen.getByLabelText(/^Notes/), 'Half typed');
     await user.press(getButton('Ground Me Now'));
 
-    await pressDialogButton(user, label);
+    await user.press(getButton(label));
 
     expect(queryButton('Pause')).toBeNull();
     expect(screen.getByLabelText(/^Notes/)).toHaveDisplayValue('Half typed');
@@ -164,7 +160,7 @@ describe('the log', () => {
     const { user } = await renderApp({ path: '/coping' });
     await user.press(getButton(/^Sleep visualization/));
 
-    await pressDialogButton(user, 'Close');
+    await user.press(getButton('Close'));
 
     expect(getLoggedRuns()).toEqual([]);
   });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createCheckIn } from '@/test/support/factories';
-import { getButton, pressDialogButton } from '@/test/support/queries';
-import { advanceTime, renderApp } from '@/test/support/renderApp';
+import { getButton, getRadio } from '@/test/support/queries';
+import { advanceTime, renderApp, suspendAppUntil } from '@/test/support/renderApp';
 
 const NOTES_LABEL = 'Notes for your provider';
 
@@ -11,7 +11,7 @@ function renderReport(options = {}) {
 }
 
 async function pickCustomDate({ user, services }, label, date) {
-  await user.press(screen.getByRole('radio', { name: 'Custom' }));
+  await user.press(getRadio('Custom'));
   services.dateTimePicker.nextValue = date;
   await user.press(getButton(label));
 }
@@ -24,9 +24,9 @@ test('check 11: the notes section appears only once notes are written', async ()
   await advanceTime(1000);
   await user.press(getButton('Generate PDF'));
 
-  const [withoutNotes, withNotes] = services.pdfPrinter.sharedDocuments;
-  expect(withoutNotes.html).not.toContain('Notes for my provider');
-  expect(withNotes.html).toMatch(/Notes for my provider.*New job/);
+  const [withoutNotes, withNotes] = services.fileSharing.sharedFiles;
+  expect(withoutNotes.contents).not.toContain('Notes for my provider');
+  expect(withNotes.contents).toMatch(/Notes for my provider.*New job/);
 });
 
 test('a section that is switched off is left out', async () => {
@@ -35,7 +35,7 @@ test('a section that is switched off is left out', async () => {
   await user.press(screen.getByRole('switch', { name: /^Triggers/ }));
   await user.press(getButton('Generate PDF'));
 
-  expect(services.pdfPrinter.sharedDocuments[0].html).not.toContain('Top triggers');
+  expect(services.fileSharing.sharedFiles[0].contents).not.toContain('Top triggers');
 });
 
 test('notes survive a force-quit', async () => {
@@ -52,7 +52,7 @@ test('notes can be cleared', async () => {
   await user.type(screen.getByLabelText(NOTES_LABEL), 'New job');
 
   await user.press(getButton('Clear notes'));
-  await pressDialogButton(user, 'Clear');
+  await user.press(getButton('Clear'));
 
   expect(screen.getByLabelText(NOTES_LABEL)).toHaveDisplayValue('');
 });
@@ -92,11 +92,26 @@ test('a print failure gets a message', async () => {
 
 test('the button is busy while printing', async () => {
   await renderReport({
-    arrange: ({ pdfPrinter }) => (pdfPrinter.sharePdf = () => new Promise(() => {})),
+    arrange: ({ pdfPrinter }) => (pdfPrinter.printPdf = () => new Promise(() => {})),
   });
 
   fireEvent.press(getButton('Generate PDF'));
   await advanceTime(0);
 
   expect(getButton('Making your PDF…')).toBeBusy();
+});
+
+test('a PDF that is finished while the app is locked is shared only after unlocking', async () => {
+  const { user, services } = await renderReport({ settings: { appLockEnabled: true } });
+  let finishPrint;
+  services.pdfPrinter.printPdf = () => new Promise((resolve) => (finishPrint = resolve));
+  await user.press(getButton('Unlock'));
+  await user.press(getButton('Generate PDF'));
+
+  await suspendAppUntil('2027-01-10T10:00:00-08:00');
+  await act(async () => finishPrint({ fileName: 'Report.pdf' }));
+  expect(services.fileSharing.sharedFiles).toEqual([]);
+
+  await user.press(getButton('Unlock'));
+  expect(services.fileSharing.sharedFiles).toEqual([{ fileName: 'Report.pdf' }]);
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FAKE_OCR_DURATION_MS } from '@/dev/fakes/fakeOcr';
-import { DOUBLE_TAP_WINDOW_MS } from '@/src/hooks/useDoubleTapGuard';
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/constants/time';
 import { getJournal } from '@/src/stores/persistence/storeRegistry';
 import { createProduct } from '@/test/support/factories';
 import { createLines } from '@/test/support/labelLines';

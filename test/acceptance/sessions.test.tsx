@@ -1,14 +1,13 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { generateJournal } from '@/dev/scenarios/generateJournal';
-import { DOUBLE_TAP_WINDOW_MS } from '@/src/hooks/useDoubleTapGuard';
 import { EMPTY_PRODUCT_VALUES } from '@/src/lib/products/productForm';
 import { getJournal } from '@/src/stores/persistence/storeRegistry';
 import { applyScannedProduct } from '@/src/stores/sessionDraftStore';
 import { useSupportOfferStore } from '@/src/stores/supportOfferStore';
 import { journalSchema } from '@/src/types/journal';
 import { NOW, TODAY, createProduct, createSession } from '@/test/support/factories';
-import { getButton, pressDialogButton, queryButton } from '@/test/support/queries';
+import { getButton, getHeading, getRadio, queryButton } from '@/test/support/queries';
 import { advanceTime, openLink, renderApp } from '@/test/support/renderApp';
 
 const EDITOR_PATH = '/sessions/new';
@@ -17,17 +16,11 @@ const SESSION = createSession({ productId: PRODUCT.id, effectIds: ['less-pain'],
 const JOURNAL = { products: [PRODUCT], sessions: [SESSION] };
 
 const getCheckbox = (name: string) => screen.getByRole('checkbox', { name });
-const getRadio = (name: string) => screen.getByRole('radio', { name });
 
 async function completeAndSave(user) {
   await user.press(getCheckbox('Anxiety'));
   await user.press(getRadio('A lot'));
   await user.press(getButton('Save session'));
-}
-
-async function answerDraftPrompt(user, answer: 'Resume' | 'Discard') {
-  await pressDialogButton(user, answer);
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
 }
 
 describe('a new session', () => {
@@ -181,7 +174,7 @@ describe('a new session', () => {
 describe('the product of a session', () => {
   async function pickProduct(user) {
     await user.press(getButton(/^Choose a product/));
-    await pressDialogButton(user, /^Harlequin/);
+    await user.press(getButton(/^Harlequin/));
   }
 
   test('prefills the method of its last session when picked', async () => {
@@ -246,7 +239,7 @@ describe('a draft', () => {
     await user.press(getCheckbox('Nightmares'));
 
     await restartApp(EDITOR_PATH);
-    await answerDraftPrompt(user, 'Resume');
+    await user.press(getButton('Resume'));
 
     expect(screen.getByLabelText('THC')).toHaveDisplayValue('110,');
     expect(getCheckbox('Nightmares')).toBeChecked();
@@ -267,7 +260,7 @@ describe('a draft', () => {
     await user.press(getButton('Close'));
 
     await user.press(getButton(/^Harlequin/));
-    await answerDraftPrompt(user, 'Discard');
+    await user.press(getButton('Discard'));
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Knee');
     expect(getJournal()).toMatchObject({ sessions: [SESSION], sessionDrafts: [] });
@@ -283,7 +276,7 @@ describe('a draft', () => {
     await user.press(getRadio('Fully'));
 
     await user.press(getButton(/Harlequin/));
-    await answerDraftPrompt(user, 'Resume');
+    await user.press(getButton('Resume'));
     await user.press(getButton('Save session'));
 
     expect(getJournal().sessions).toMatchObject([{ notes: 'Changed', helped: 3 }]);
@@ -326,7 +319,7 @@ describe('a saved session', () => {
   test('at 23:30 keeps its day in another time zone', async () => {
     await renderApp({ path: '/sessions', journal: LATE_JOURNAL });
 
-    expect(screen.getByRole('heading', { name: 'Friday, January 8' })).toBeOnTheScreen();
+    expect(getHeading('Friday, January 8')).toBeOnTheScreen();
     expect(getButton(/^Harlequin, 11:30 PM/)).toBeOnTheScreen();
   });
 
@@ -367,7 +360,7 @@ describe('a saved session', () => {
     await user.press(getRadio('Fully'));
 
     await user.press(getButton('Delete session'));
-    await pressDialogButton(user, 'Delete');
+    await user.press(getButton('Delete'));
 
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
     expect(getJournal()).toMatchObject({ sessions: [], sessionDrafts: [] });
@@ -382,7 +375,7 @@ describe('a saved session', () => {
     fireEvent(getButton(/^Harlequin/), 'accessibilityAction', {
       nativeEvent: { actionName: 'delete' },
     });
-    await pressDialogButton(user, answer);
+    await user.press(getButton(answer));
 
     expect(getJournal().sessions).toHaveLength(expectedCount);
   });

@@ -9,20 +9,20 @@ import {
   createSession,
   NOW,
 } from '@/test/support/factories';
-import { getButton, queryButton } from '@/test/support/queries';
+import { pressButtons, swipeBack } from '@/test/support/gestures';
+import { getButton, getHeading, getRadio, queryButton } from '@/test/support/queries';
 import { pressAndroidBack, renderApp, suspendAppUntil } from '@/test/support/renderApp';
-import { pressButtons, renderSubScreen, swipeBack } from '@/test/support/subScreens';
 
 const dayFourBreak = createBreak({ startDate: '2027-01-07', checkedDays: ['2027-01-07'] });
 const endedBreak = createBreak({ startDate: '2027-01-01', status: 'ended', endedAt: NOW });
 
-const renderBreaks = (...breaks) => renderSubScreen({ path: '/break', journal: { breaks } });
+const renderBreaks = (...breaks) => renderApp({ path: '/break', journal: { breaks } });
 const getDay = (name) => screen.getByRole('checkbox', { name });
 
 test('check 9: a 7-day break that starts today shows 1/7 once today is checked', async () => {
   const { user } = await renderBreaks();
   await pressButtons(user, 'Plan a break');
-  await user.press(screen.getByRole('radio', { name: '7' }));
+  await user.press(getRadio('7'));
 
   await pressButtons(user, 'Start break', 'Check off today');
 
@@ -43,7 +43,7 @@ describe('planning', () => {
     const { user } = await renderBreaks();
 
     await user.press(getButton('Plan a break'));
-    await user.press(getButton('Start break'));
+    await user.pressWithoutWaiting(getButton('Start break'));
 
     expect(screen.queryByText('Day 1')).not.toBeOnTheScreen();
   });
@@ -52,7 +52,7 @@ describe('planning', () => {
     const { user } = await renderBreaks();
     await pressButtons(user, 'Plan a break');
 
-    await user.press(screen.getByRole('radio', { name: '90' }));
+    await user.press(getRadio('90'));
 
     expect(getButton('One day more')).toBeDisabled();
   });
@@ -208,7 +208,7 @@ describe('finishing', () => {
     await pressButtons(user, 'Break options', /^Reset,/, 'Reset break');
 
     expect(screen.getByText('0/14')).toBeOnTheScreen();
-    expect(screen.getByRole('heading', { name: 'Day 1' })).toBeOnTheScreen();
+    expect(getHeading('Day 1')).toBeOnTheScreen();
     expect(getButton('Past breaks, 1 break')).toBeOnTheScreen();
   });
 
@@ -226,7 +226,7 @@ describe('a past break', () => {
     const checkIns = [4, 4, 4, 4, 5, 9, 9, 9, 9, 9, 9].map((severity, index) =>
       createCheckInWithSeverity(addDaysToDate('2026-12-27', index), severity),
     );
-    const { user } = await renderSubScreen({
+    const { user } = await renderApp({
       path: '/break',
       journal: { breaks: [endedBreak], checkIns },
     });
@@ -252,7 +252,7 @@ describe('a past break', () => {
 
       await swipeBack();
 
-      expect(screen.getByRole('heading', { name: 'Past breaks' })).toBeOnTheScreen();
+      expect(getHeading('Past breaks')).toBeOnTheScreen();
     });
   }
 

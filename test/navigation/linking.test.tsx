@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton } from '@/test/support/queries';
 import { openLink, renderApp } from '@/test/support/renderApp';
 
 test('a launch link opens its tab', async () => {
@@ -19,7 +20,7 @@ test('a link opens its tab while the app is running', async () => {
 test('a screen opened by a link goes back to Home', async () => {
   const { user } = await renderApp({ path: '/history' });
 
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await user.press(getButton('Back'));
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });

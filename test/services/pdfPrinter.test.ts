@@ -1,41 +1,49 @@
 import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
-import * as Sharing from 'expo-sharing';
 
 import { devicePdfPrinter } from '@/src/services/pdfPrinter';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const PDF_DOCUMENT = { fileName: 'Report.pdf', html: '<p>Report</p>' };
 
 function createPrintOutput() {
   const file = new File(Paths.cache, 'Print', '3f2a.pdf');
   file.create({ intermediates: true, overwrite: true });
+  file.write('%PDF');
   return file;
 }
 
 afterEach(() => jest.useRealTimers());
 
-test('shares the printed file under its readable name', async () => {
+test('returns the printed file under its readable name', async () => {
   Print.printToFileAsync.mockResolvedValue({ uri: createPrintOutput().uri });
 
-  await devicePdfPrinter.sharePdf(PDF_DOCUMENT);
+  expect(await devicePdfPrinter.printPdf(PDF_DOCUMENT)).toEqual({
+    fileName: 'Report.pdf',
+    mimeType: 'application/pdf',
+    contents: 'JVBERg==',
+    encoding: 'base64',
+  });
+});
 
-  expect(Sharing.shareAsync).toHaveBeenLastCalledWith(
-    expect.stringMatching(/\/exports\/Report\.pdf$/),
-    expect.objectContaining({ mimeType: 'application/pdf' }),
-  );
+test('leaves no file behind', async () => {
+  const file = createPrintOutput();
+  Print.printToFileAsync.mockResolvedValue({ uri: file.uri });
+
+  await devicePdfPrinter.printPdf(PDF_DOCUMENT);
+
+  expect(file.exists).toBe(false);
 });
 
 test('rejects when printing never finishes', async () => {
   jest.useFakeTimers();
   Print.printToFileAsync.mockReturnValue(new Promise(() => {}));
 
-  const sharing = devicePdfPrinter.sharePdf(PDF_DOCUMENT);
+  const printing = devicePdfPrinter.printPdf(PDF_DOCUMENT);
   jest.runAllTimers();
 
-  await expect(sharing).rejects.toThrow('timed out');
+  await expect(printing).rejects.toThrow('Timed out');
 });
 
 test('clears the output of an interrupted print', () => {

@@ -7,11 +7,7 @@ import { parseBackup } from '@/src/lib/backup/parseBackup';
 import { serializeBackup } from '@/src/lib/backup/serializeBackup';
 import { cipher } from '@/src/services/cipher';
 import { collectBackup, restoreBackup } from '@/src/stores/journalBackup';
-import {
-  closeJournal,
-  eraseJournal,
-  openJournal,
-} from '@/src/stores/persistence/journalPersistence';
+import { eraseJournal } from '@/src/stores/persistence/journalPersistence';
 import { getJournal } from '@/src/stores/persistence/storeRegistry';
 import { journalSchema } from '@/src/types/journal';
 import {
@@ -24,15 +20,11 @@ import {
 import { createCheckIn, createSession } from '@/test/support/factories';
 import { journalArbitrary } from '@/test/support/journalArbitrary';
 import { createMutatedJsonArbitrary } from '@/test/support/mutatedJsonArbitrary';
+import { reopenJournal } from '@/test/support/reopenJournal';
 
 jest.mock('expo-crypto', () => jest.requireActual('@/test/support/expoCryptoMock').expoCryptoMock);
 
 const QUARANTINE_KEY = 'quarantine/2026-05-01T00:00:00.000Z/sessions/2026-04';
-
-async function reopenJournal(storage) {
-  closeJournal();
-  await openJournal(storage);
-}
 
 async function openStorage(journal = {}, options = {}) {
   const storage = createFakeStorage(serializeJournal(journal), options);
@@ -155,13 +147,16 @@ test.each(['sessions/2027-01', QUARANTINE_KEY])(
   },
 );
 
-test('a restore changes nothing if a local record has no storage key', async () => {
-  const values = new Map([['sessions/2027-01', '{"formatVersion":1,"data":[{"id":"a"}]}']]);
-  const storage = createFakeStorage(values);
-  await reopenJournal(storage);
+test.each(['sessions/2027-01', 'products/2027-01'])(
+  'a restore changes nothing if a record in %s has no storage key',
+  async (key) => {
+    const values = new Map([[key, '{"formatVersion":1,"data":[{"id":"a"}]}']]);
+    const storage = createFakeStorage(values);
+    await reopenJournal(storage);
 
-  const restore = restoreBackup(storage, createBackup({ checkIns: [createCheckIn()] }));
+    const restore = restoreBackup(storage, createBackup({ checkIns: [createCheckIn()] }));
 
-  await expect(restore).rejects.toThrow();
-  expect(getJournal().checkIns).toEqual([]);
-});
+    await expect(restore).rejects.toThrow();
+    expect(getJournal().checkIns).toEqual([]);
+  },
+);

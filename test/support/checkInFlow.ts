@@ -1,20 +1,14 @@
-import { screen } from '@testing-library/react-native';
-
 import { CLUSTER_RATING_LABELS } from '@/src/constants/checkInSteps';
 import { TRANSITION_DURATION_MS } from '@/src/constants/theme';
-import { DOUBLE_TAP_WINDOW_MS } from '@/src/hooks/useDoubleTapGuard';
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/constants/time';
 
-import { getButton } from './queries';
+import { getButton, getRadio } from './queries';
 import { advanceTime } from './renderApp';
 
 /** Waits until the next step is shown and accepts touches. */
 export async function waitForStep() {
   await advanceTime(TRANSITION_DURATION_MS);
   await advanceTime(DOUBLE_TAP_WINDOW_MS);
-}
-
-export function getRadio(name: string | RegExp) {
-  return screen.getByRole('radio', { name });
 }
 
 /** Presses a button that opens a step, and waits for that step. */

@@ -85,6 +85,10 @@ export function createSession(overrides: Partial<Session> = {}): Session {
   };
 }
 
+export function createSessionOn(date: string, overrides: Partial<Session> = {}): Session {
+  return createSession({ startedAt: `${date}T20:00:00-08:00`, ...overrides });
+}
+
 export function createCopingRun(overrides: Partial<CopingRun> = {}): CopingRun {
   const startedAt = overrides.startedAt ?? NOW;
   return {

@@ -5,10 +5,12 @@ import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeSer
 import type { FakeOptions } from '@/dev/fakes/fakeOptions';
 import { serializeJournal } from '@/dev/scenarios/serializeJournal';
 import { App } from '@/src/App';
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/constants/time';
 import { closeJournal } from '@/src/stores/persistence/journalPersistence';
 import type { Journal } from '@/src/types/journal';
 import { DEFAULT_SETTINGS, type Settings } from '@/src/types/settings';
 
+import { isGuarded } from './doubleTapGuards';
 import { NOW } from './factories';
 import { resetMemoryStores } from './zustandMock';
 
@@ -52,6 +54,23 @@ async function launchApp(services: FakeServices, path?: string) {
   await advanceTime(0);
 }
 
+function createUser() {
+  const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+  return {
+    ...user,
+    /** A deliberate tap, which waits for any double-tap guard to end. */
+    async press(element) {
+      if (isGuarded(element)) await advanceTime(DOUBLE_TAP_WINDOW_MS);
+      if (isGuarded(element)) throw new Error('The element is guarded after DOUBLE_TAP_WINDOW_MS');
+      await user.press(element);
+    },
+    /** The second tap of a double tap, which a double-tap guard intercepts. */
+    async pressWithoutWaiting(element) {
+      if (!isGuarded(element)) await user.press(element);
+    },
+  };
+}
+
 /** Launches the whole app on fake services and fake timers, and waits until the journal is open. */
 export async function renderApp(options: RenderOptions = {}) {
   const { path, journal, settings, fakeOptions, arrange, now = NOW } = options;
@@ -68,7 +87,7 @@ export async function renderApp(options: RenderOptions = {}) {
 
   return {
     services,
-    user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }),
+    user: createUser(),
     /** Simulates a force-quit and a launch: only what reached storage survives. */
     async restartApp(restartPath?: string) {
       screen.unmount();

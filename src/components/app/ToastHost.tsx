@@ -8,11 +8,12 @@ import { hideToast, useToastStore } from '@/src/stores/toastStore';
 
 const MIN_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 50;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 92;
+/** Clears the tab bar. A one-button footer has this height too, so leaving it moves no toast. */
+const MIN_CLEARED_HEIGHT = 80;
+const GAP = 12;
 
 export function ToastHost(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
+  const { toast, footers } = useToastStore();
   const { bottom: bottomInset } = useSafeAreaInsets();
   useAnnouncement(toast?.message);
 
@@ -25,10 +26,12 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
 
+  const clearedHeight = Math.max(MIN_CLEARED_HEIGHT, ...footers.map(({ height }) => height));
+
   return (
     <View
       className="pointer-events-none absolute left-0 right-0 items-center px-5"
-      style={{ bottom: bottomInset + BOTTOM_OFFSET }}
+      style={{ bottom: bottomInset + clearedHeight + GAP }}
     >
       <View className="max-w-full rounded-tile bg-foreground px-4 py-3">
         <Text variant="captionStrong" color="background">

@@ -9,18 +9,16 @@ import { Notice } from '@/src/components/ui/Notice';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { StackScreen } from '@/src/components/ui/StackScreen';
 import { Text } from '@/src/components/ui/Text';
-import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
 import { useExclusiveTask } from '@/src/hooks/useExclusiveTask';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { useServices } from '@/src/hooks/useServices';
 import type { RestorePreview } from '@/src/lib/backup/previewRestore';
-import { formatFullDate } from '@/src/lib/dates/formatDates';
+import { formatDateRange, formatFullDate } from '@/src/lib/dates/formatDates';
 import { getTimestampDate } from '@/src/lib/dates/localDate';
 import { formatCount, formatInteger } from '@/src/lib/text/formatNumbers';
 import { joinDetails } from '@/src/lib/text/joinDetails';
 import { restoreBackup } from '@/src/stores/journalBackup';
 import type { Backup } from '@/src/types/backup';
-import type { DateRange } from '@/src/types/common';
 
 import type { RestoreOutcome } from './RestoreResultStep';
 
@@ -34,17 +32,9 @@ type Props = {
   onRestored: (outcome: RestoreOutcome) => void;
 };
 
-function describeDateRange(dateRange: DateRange | null): string {
-  if (!dateRange) return 'It has no check-ins or sessions.';
-  const { startDate, endDate } = dateRange;
-  if (startDate === endDate) return `Covers ${formatFullDate(startDate)}`;
-  return `Covers ${formatFullDate(startDate)} to ${formatFullDate(endDate)}`;
-}
-
 export function RestorePreviewStep({ backup, preview, onRestored }: Props): ReactElement {
   const { collections, filledLabels, dateRange, hasChanges } = preview;
   const { storage } = useServices();
-  const isGuarding = useDoubleTapGuard();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const title = `Backup from ${formatFullDate(getTimestampDate(backup.createdAt))}`;
   useAnnouncement(title);
@@ -60,17 +50,13 @@ export function RestorePreviewStep({ backup, preview, onRestored }: Props): Reac
     setFailureMessage(FAILURE_MESSAGE),
   );
 
-  function submitRestore(): void {
-    if (!isGuarding) startTask();
-  }
-
   return (
     <StackScreen
       title="Restore"
       footer={
         <>
           <FieldError message={failureMessage} />
-          <Button label="Restore this backup" isBusy={isRunning} onPress={submitRestore} />
+          <Button label="Restore this backup" isBusy={isRunning} onPress={startTask} />
         </>
       }
     >
@@ -90,7 +76,9 @@ export function RestorePreviewStep({ backup, preview, onRestored }: Props): Reac
       <RowGroup>
         <ListRow
           title={title}
-          subtitle={describeDateRange(dateRange)}
+          subtitle={
+            dateRange ? `Covers ${formatDateRange(dateRange)}` : 'It has no check-ins or sessions.'
+          }
           leading={<IconTile icon="archive" />}
         />
         {collections.map(({ noun, totalCount, newCount }) => (

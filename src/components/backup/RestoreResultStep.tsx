@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { StackScreen } from '@/src/components/ui/StackScreen';
-import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { useSetting } from '@/src/stores/settingsStore';
 
@@ -24,7 +23,6 @@ export type RestoreOutcome = keyof typeof CONTENT_BY_OUTCOME;
 export function RestoreResultStep({ outcome }: { outcome: RestoreOutcome }): ReactElement {
   const navigation = useNavigation();
   const isOnboarded = useSetting('onboarded');
-  const isGuarding = useDoubleTapGuard();
   const { title, message } = CONTENT_BY_OUTCOME[outcome];
   useAnnouncement(`${title}. ${message}`);
 
@@ -34,7 +32,7 @@ export function RestoreResultStep({ outcome }: { outcome: RestoreOutcome }): Rea
       footer={
         <Button
           label={isOnboarded ? 'Done' : 'Continue setup'}
-          onPress={() => !isGuarding && navigation.goBack()}
+          onPress={() => navigation.goBack()}
         />
       }
     >

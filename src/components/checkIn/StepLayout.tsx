@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ContentColumn } from '@/src/components/ui/ContentColumn';
+import { DoubleTapGuard } from '@/src/components/ui/DoubleTapGuard';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
 import { StepProgress } from '@/src/components/ui/StepProgress';
 import { Text } from '@/src/components/ui/Text';
 import type { CheckInSteps } from '@/src/hooks/useCheckInSteps';
-import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
 import { useStorageStatusStore } from '@/src/stores/storageStatusStore';
 import { CHECK_IN_STEP_IDS } from '@/src/types/checkIn';
 
@@ -22,40 +22,36 @@ type Props = {
 
 /** Key it by step: each mount starts scrolled to the top and ignores a double tap's second tap. */
 export function StepLayout({ title, steps, onClose, footer, children }: Props): ReactElement {
-  const isGuarding = useDoubleTapGuard();
   const hasWriteFailure = useStorageStatusStore((state) => state.hasWriteFailure);
-  const guardProps = {
-    // A flattened view would move its native children when the guard ends.
-    collapsable: false,
-    className: isGuarding || steps.isAdvancing ? 'pointer-events-none' : 'pointer-events-auto',
-  };
 
   const backButton = steps.hasPreviousStep && (
-    <View {...guardProps}>
-      <IconButton icon="chevron-back" label="Back" onPress={steps.showPreviousStep} />
-    </View>
+    <IconButton icon="chevron-back" label="Back" onPress={steps.showPreviousStep} />
   );
 
   return (
-    <ScreenLayout
-      header={
-        <>
-          <ScreenHeader
-            title={title}
-            leading={backButton}
-            trailing={<IconButton icon="close" label="Close" onPress={onClose} />}
-          />
-          <ContentColumn className="pb-1.5">
-            <StepProgress stepIndex={steps.stepIndex} stepCount={CHECK_IN_STEP_IDS.length} />
-          </ContentColumn>
-        </>
-      }
-      footer={<View {...guardProps}>{footer}</View>}
-    >
-      <View {...guardProps}>{children}</View>
-      <Text variant="caption" color="foregroundMuted" className="mt-auto text-center">
-        {hasWriteFailure ? 'Not saved yet' : 'Saved as you go'}
-      </Text>
-    </ScreenLayout>
+    <>
+      <ScreenLayout
+        header={
+          <>
+            <ScreenHeader
+              title={title}
+              leading={backButton}
+              trailing={<IconButton icon="close" label="Close" onPress={onClose} />}
+            />
+            <ContentColumn className="pb-1.5">
+              <StepProgress stepIndex={steps.stepIndex} stepCount={CHECK_IN_STEP_IDS.length} />
+            </ContentColumn>
+          </>
+        }
+        footer={footer}
+      >
+        <View>{children}</View>
+        <Text variant="caption" color="foregroundMuted" className="mt-auto text-center">
+          {hasWriteFailure ? 'Not saved yet' : 'Saved as you go'}
+        </Text>
+      </ScreenLayout>
+      {/* The selection stays on screen until the next step replaces it. */}
+      {steps.isAdvancing && <DoubleTapGuard />}
+    </>
   );
 }

@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/src/components/ui/Chip';
-import { ChipGroup } from '@/src/components/ui/ChipGroup';
+import { CheckboxChips } from '@/src/components/ui/CheckboxChips';
 import { TextField } from '@/src/components/ui/TextField';
-import { toggleItem } from '@/src/lib/collections/toggleItem';
 import { useTriggers } from '@/src/stores/triggerStore';
 import { MAX_TRIGGER_NOTE_LENGTH, type CheckInAnswers } from '@/src/types/checkIn';
 
@@ -19,17 +17,12 @@ export function TriggersStep({ answers, onChange }: Props): ReactElement {
 
   return (
     <View className="gap-5">
-      <ChipGroup label="Triggers">
-        {triggers.map(({ id, label }) => (
-          <Chip
-            key={id}
-            role="checkbox"
-            label={label}
-            isSelected={answers.triggerIds.includes(id)}
-            onPress={() => onChange({ triggerIds: toggleItem(answers.triggerIds, id) })}
-          />
-        ))}
-      </ChipGroup>
+      <CheckboxChips
+        label="Triggers"
+        options={triggers}
+        selectedIds={answers.triggerIds}
+        onChange={(triggerIds) => onChange({ triggerIds })}
+      />
       <TextField
         label="In your own words (optional)"
         multiline

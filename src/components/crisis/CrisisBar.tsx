@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/src/components/ui/Text';
 import { CRISIS_LINE } from '@/src/constants/crisisLine';
 import { CALL_CRISIS_LINE, useCrisisAction } from '@/src/hooks/useCrisisAction';
+import { BREATHING_TOOL_ID, GROUNDING_TOOL_ID } from '@/src/lib/coping/copingTools';
 import { hideCrisisFallback } from '@/src/stores/crisisFallbackStore';
-import { BREATHING_TOOL_ID, GROUNDING_TOOL_ID, openPlayer } from '@/src/stores/playerStore';
+import { openPlayer } from '@/src/stores/playerStore';
 
 import { CrisisBarButton } from './CrisisBarButton';
 

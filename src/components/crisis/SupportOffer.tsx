@@ -7,7 +7,8 @@ import { CRISIS_LINE } from '@/src/constants/crisisLine';
 import { UNMONITORED_NOTE } from '@/src/constants/labels';
 import { CALL_CRISIS_LINE, useCrisisAction } from '@/src/hooks/useCrisisAction';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
-import { GROUNDING_TOOL_ID, openPlayer } from '@/src/stores/playerStore';
+import { GROUNDING_TOOL_ID } from '@/src/lib/coping/copingTools';
+import { openPlayer } from '@/src/stores/playerStore';
 import { dismissSupportOffer } from '@/src/stores/supportOfferStore';
 
 const TITLE = 'That sounds like a hard stretch';

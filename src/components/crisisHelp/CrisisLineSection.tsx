@@ -7,6 +7,7 @@ import { Section } from '@/src/components/ui/Section';
 import { CRISIS_LINE } from '@/src/constants/crisisLine';
 import { UNMONITORED_NOTE } from '@/src/constants/labels';
 import { useCrisisAction } from '@/src/hooks/useCrisisAction';
+import { useSinglePress } from '@/src/hooks/useSinglePress';
 
 import { CallRow } from './CallRow';
 
@@ -14,6 +15,8 @@ const TEXT_SUBTITLE = 'Any message starts it';
 
 export function CrisisLineSection(): ReactElement {
   const runCrisisAction = useCrisisAction();
+  const openText = useSinglePress(() => runCrisisAction({ channel: 'text' }));
+  const openChat = useSinglePress(() => runCrisisAction({ channel: 'chat' }));
 
   return (
     <Section
@@ -32,13 +35,13 @@ export function CrisisLineSection(): ReactElement {
           subtitle={TEXT_SUBTITLE}
           aria-label={`Text ${CRISIS_LINE.spokenTextNumber}, ${TEXT_SUBTITLE}`}
           leading={<IconTile icon="chatbubble" tone="danger" />}
-          onPress={() => runCrisisAction({ channel: 'text' })}
+          onPress={openText}
         />
         <ListRow
           title="Chat online"
           subtitle="Opens in your browser"
           leading={<IconTile icon="chatbubbles" tone="danger" />}
-          onPress={() => runCrisisAction({ channel: 'chat' })}
+          onPress={openChat}
         />
       </RowGroup>
     </Section>

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
-import { COPING_TOOLS } from '@/src/constants/copingTools';
-import { getCopingToolName } from '@/src/lib/coping/copingTools';
+import { findCopingTool, getCopingToolName } from '@/src/lib/coping/copingTools';
 import { formatTime } from '@/src/lib/dates/formatDates';
 import { getTimestampTime } from '@/src/lib/dates/localDate';
 import { joinDetails } from '@/src/lib/text/joinDetails';
@@ -13,8 +12,8 @@ const OUTCOME_SUMMARIES = { better: 'Felt better', same: 'Felt the same', worse:
 
 export function CopingRunRow({ copingRun }: { copingRun: CopingRun }): ReactElement {
   const { toolId, startedAt, completed, outcome } = copingRun;
-  // A restored run can refer to a tool that this version does not bundle.
-  const tool = COPING_TOOLS.find(({ id }) => id === toolId);
+
+  const tool = findCopingTool(toolId);
   return (
     <ListRow
       title={getCopingToolName(toolId)}

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { CARD_CLASS } from '@/src/components/ui/Card';
 import { Text } from '@/src/components/ui/Text';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
-import { formatMonth, getDateMonth, listCalendarWeeks } from '@/src/lib/history/calendarMonth';
+import { formatMonth } from '@/src/lib/dates/formatDates';
+import { getDateMonth } from '@/src/lib/dates/localDate';
+import { listCalendarWeeks } from '@/src/lib/history/calendarMonth';
 import { EMPTY_DAY, type DayEntries } from '@/src/lib/history/groupEntriesByDate';
 
 import { CalendarLegend } from './CalendarLegend';

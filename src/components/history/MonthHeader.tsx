@@ -7,8 +7,9 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { useDateTimePicker } from '@/src/hooks/useDateTimePicker';
-import { toLocalDate } from '@/src/lib/dates/localDate';
-import { addMonthsToDate, formatMonth, getDateMonth } from '@/src/lib/history/calendarMonth';
+import { formatMonth } from '@/src/lib/dates/formatDates';
+import { getDateMonth, toLocalDate } from '@/src/lib/dates/localDate';
+import { addMonthsToDate } from '@/src/lib/history/calendarMonth';
 
 type Props = { selectedDate: string; today: string; onSelect: (date: string) => void };
 

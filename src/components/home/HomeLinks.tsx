@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { BreakHomeRow } from '@/src/components/breaks/BreakHomeRow';
+import { CrisisHelpRow } from '@/src/components/crisisHelp/CrisisHelpRow';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
@@ -17,12 +18,7 @@ export function HomeLinks(): ReactElement {
         leading={<IconTile icon="document-text" tone="info" />}
         onPress={() => navigation.navigate('Report')}
       />
-      <ListRow
-        title="Crisis help"
-        subtitle="Ways to reach a person, at any hour"
-        leading={<IconTile icon="help-buoy" tone="danger" />}
-        onPress={() => navigation.navigate('CrisisHelp')}
-      />
+      <CrisisHelpRow />
       <ListRow
         title="History"
         subtitle="Look back, or fill in a day"

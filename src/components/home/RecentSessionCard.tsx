@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MethodTile } from '@/src/components/sessions/MethodTile';
 import { CARD_CLASS } from '@/src/components/ui/Card';
 import { ListRow } from '@/src/components/ui/ListRow';
+import { MethodTile } from '@/src/components/ui/MethodTile';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { Text } from '@/src/components/ui/Text';
 import { HELPED_OPTIONS, METHOD_LABELS } from '@/src/constants/labels';

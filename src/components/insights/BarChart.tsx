@@ -2,14 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { CartesianChart, HorizontalBar, type PointsArray } from 'victory-native';
 
+import { BarLabel } from '@/src/components/ui/BarLabel';
 import { Text } from '@/src/components/ui/Text';
 import { TYPE_SCALE } from '@/src/constants/theme';
 import { useChartAxisStyle } from '@/src/hooks/useChartAxisStyle';
 import { useTheme } from '@/src/hooks/useTheme';
 import { listHorizontalTicks } from '@/src/lib/insights/chartAxes';
 import { formatInteger } from '@/src/lib/text/formatNumbers';
-
-import { BarLabel } from './BarLabel';
 
 const BAR_THICKNESS = 8;
 const BAR_CORNERS = { topLeft: 4, topRight: 4, bottomLeft: 4, bottomRight: 4 };

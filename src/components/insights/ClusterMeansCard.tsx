@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { ChartCard } from '@/src/components/ui/ChartCard';
 import { CLUSTER_LABELS } from '@/src/constants/labels';
 import { rankClusters, type ClusterMeans } from '@/src/lib/insights/computeClusterMeans';
 import { describeClusterMeans, formatMean } from '@/src/lib/insights/describeInsights';
 import { MAX_CLUSTER_RATING } from '@/src/types/checkIn';
 
 import { BarChart } from './BarChart';
-import { ChartCard } from './ChartCard';
 
 export function ClusterMeansCard({ means }: { means: ClusterMeans }): ReactElement {
   const bars = rankClusters(means).map((clusterId) => ({

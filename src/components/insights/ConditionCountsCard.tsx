@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ChartCard } from '@/src/components/ui/ChartCard';
 import { getConditionName } from '@/src/lib/content/contentLabels';
 import { getCountAxisMax } from '@/src/lib/insights/chartAxes';
 import type { ConditionCount } from '@/src/lib/insights/countConditions';
@@ -7,7 +8,6 @@ import { describeConditions } from '@/src/lib/insights/describeInsights';
 import { formatInteger } from '@/src/lib/text/formatNumbers';
 
 import { BarChart } from './BarChart';
-import { ChartCard } from './ChartCard';
 
 type Props = { counts: ConditionCount[]; totalSessionCount: number };
 

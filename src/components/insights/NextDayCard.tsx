@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BarLabel } from '@/src/components/ui/BarLabel';
+import { ChartCard } from '@/src/components/ui/ChartCard';
 import { Notice } from '@/src/components/ui/Notice';
 import { countDatesInBreaks } from '@/src/lib/insights/breakRanges';
 import type { NextDayInsights } from '@/src/lib/insights/computeNextDay';
@@ -16,8 +18,6 @@ import { useToday } from '@/src/stores/clockStore';
 import { MAX_SEVERITY } from '@/src/types/checkIn';
 
 import { BarChart } from './BarChart';
-import { BarLabel } from './BarLabel';
-import { ChartCard } from './ChartCard';
 
 export function NextDayCard({ insights }: { insights: NextDayInsights }): ReactElement {
   const { nextDay, noSessionDates } = insights;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Scatter } from 'victory-native';
 
+import { ChartCard } from '@/src/components/ui/ChartCard';
 import { useTheme } from '@/src/hooks/useTheme';
 import type { Axis } from '@/src/lib/insights/chartAxes';
 import type { SleepInsights } from '@/src/lib/insights/computeSleep';
 import { describeSleep } from '@/src/lib/insights/describeInsights';
 import { getCorrelationEvidence } from '@/src/lib/insights/evidence';
 
-import { ChartCard } from './ChartCard';
 import { SeverityChart } from './SeverityChart';
 
 const SLEEP_QUALITY_AXIS: Axis = { domain: [0.5, 5.5], ticks: [1, 2, 3, 4, 5], formatTick: String };

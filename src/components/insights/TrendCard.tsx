@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ChartCard } from '@/src/components/ui/ChartCard';
+import { DAYS_PER_WEEK } from '@/src/constants/time';
 import { countRangeDays } from '@/src/lib/dates/dayIndex';
 import { formatFullDate, formatShortDate } from '@/src/lib/dates/formatDates';
 import { listBreakRanges } from '@/src/lib/insights/breakRanges';
@@ -7,13 +9,12 @@ import { createDateAxis } from '@/src/lib/insights/chartAxes';
 import type { Insights } from '@/src/lib/insights/computeInsights';
 import { describeTrend, formatMean } from '@/src/lib/insights/describeInsights';
 import { downsampleTrend } from '@/src/lib/insights/downsampleTrend';
-import { DAYS_PER_WEEK, formatBucketMean } from '@/src/lib/insights/weekBuckets';
+import { formatBucketMean } from '@/src/lib/insights/weekBuckets';
 import { formatInteger } from '@/src/lib/text/formatNumbers';
 import { useBreaks } from '@/src/stores/breakStore';
 import { useToday } from '@/src/stores/clockStore';
 import type { DateRange } from '@/src/types/common';
 
-import { ChartCard } from './ChartCard';
 import { StatisticRow } from './StatisticRow';
 import { TrendChart } from './TrendChart';
 

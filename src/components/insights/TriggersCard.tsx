@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BarLabel } from '@/src/components/ui/BarLabel';
+import { ChartCard } from '@/src/components/ui/ChartCard';
 import { ProgressBar } from '@/src/components/ui/ProgressBar';
 import { Text } from '@/src/components/ui/Text';
 import { compareTriggers, type TriggerComparison } from '@/src/lib/insights/compareTriggers';
@@ -9,9 +11,6 @@ import { getComparisonEvidence, MIN_GROUP_DAY_COUNT } from '@/src/lib/insights/e
 import type { RatedDay } from '@/src/lib/insights/selectRecords';
 import { formatCount } from '@/src/lib/text/formatNumbers';
 import { useTriggers } from '@/src/stores/triggerStore';
-
-import { BarLabel } from './BarLabel';
-import { ChartCard } from './ChartCard';
 
 function isComparable({ withTrigger, withoutTrigger }: TriggerComparison): boolean {
   return getComparisonEvidence(withTrigger, withoutTrigger) !== 'insufficient';

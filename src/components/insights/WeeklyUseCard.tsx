@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ChartCard } from '@/src/components/ui/ChartCard';
+import { DAYS_PER_WEEK } from '@/src/constants/time';
 import type { RangeRecords } from '@/src/hooks/useRangeRecords';
 import { createTrailingRange } from '@/src/lib/dates/dayIndex';
 import { createDateAxis } from '@/src/lib/insights/chartAxes';
@@ -8,10 +10,9 @@ import { computeWeeklyUse } from '@/src/lib/insights/computeWeeklyUse';
 import { describeUsePeriods, describeWeeklyUse } from '@/src/lib/insights/describeInsights';
 import { MIN_USE_WEEK_COUNT } from '@/src/lib/insights/evidence';
 import { getTrackedRange } from '@/src/lib/insights/selectRecords';
-import { DAYS_PER_WEEK, formatBucketMean } from '@/src/lib/insights/weekBuckets';
+import { formatBucketMean } from '@/src/lib/insights/weekBuckets';
 import { useToday } from '@/src/stores/clockStore';
 
-import { ChartCard } from './ChartCard';
 import { WeeklyUseChart } from './WeeklyUseChart';
 
 type Props = { insights: Insights; records: RangeRecords };

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { RowIcon } from '@/src/components/settings/RowIcon';
+import { IconTile } from '@/src/components/ui/IconTile';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { useExclusiveTask } from '@/src/hooks/useExclusiveTask';
 import { useServices } from '@/src/hooks/useServices';
@@ -41,7 +41,7 @@ export function AppLockRow(): ReactElement {
     <SwitchRow
       title="App lock"
       subtitle={isEnabled ? 'Locks after a minute away' : 'Face, fingerprint or passcode'}
-      leading={<RowIcon icon="lock-closed" />}
+      leading={<IconTile icon="lock-closed" />}
       isOn={isEnabled}
       onChange={startTask}
     />

@@ -8,7 +8,7 @@ import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { useServices } from '@/src/hooks/useServices';
-import { useCrisisFallbackStore } from '@/src/stores/crisisFallbackStore';
+import { useIsCrisisFallbackOpen } from '@/src/stores/crisisFallbackStore';
 import { unlockApp } from '@/src/stores/lockStore';
 import { useIsPlayerOpen } from '@/src/stores/playerStore';
 import { showToast } from '@/src/stores/toastStore';
@@ -20,7 +20,7 @@ export function LockScreen(): ReactElement {
   const { authentication } = useServices();
   const [status, setStatus] = useState<'idle' | 'prompting' | 'failed'>('idle');
   const isPlayerOpen = useIsPlayerOpen();
-  const isFallbackOpen = useCrisisFallbackStore((state) => state.failedAction !== null);
+  const isFallbackOpen = useIsCrisisFallbackOpen();
 
   useAnnouncement(TITLE);
   // Back must not reach the navigator beneath, nor be taken from an overlay above.

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/src/components/ui/Text';
-import { formatFullWeekdayDate } from '@/src/lib/coping/formatFullWeekdayDate';
 import type { Cue } from '@/src/lib/coping/timeline';
+import { formatFullWeekdayDate } from '@/src/lib/dates/formatDates';
 import { useToday } from '@/src/stores/clockStore';
 
 import { FadeInView } from './FadeInView';
@@ -29,6 +29,7 @@ export function CueText({ cue, isDim, isCompact }: Props): ReactElement {
         <Text color={isDim ? 'foregroundMuted' : 'foregroundSecondary'} className="text-center">
           {cue.text}
         </Text>
+        {/* The year is always included: it matters most after a flashback. */}
         {cue.showsDate && (
           <Text variant="section" color={titleColor} className="pt-2 text-center">
             {formatFullWeekdayDate(today)}

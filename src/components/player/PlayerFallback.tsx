@@ -4,8 +4,9 @@ import { ScrollView, View } from 'react-native';
 import { Button } from '@/src/components/ui/Button';
 import { ContentColumn } from '@/src/components/ui/ContentColumn';
 import { Text } from '@/src/components/ui/Text';
+import { MS_PER_SECOND } from '@/src/constants/time';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
-import { BREATH_PATTERNS, MS_PER_SECOND } from '@/src/lib/coping/timeline';
+import { BREATH_PATTERNS } from '@/src/lib/coping/timeline';
 import { closePlayer } from '@/src/stores/playerStore';
 
 const [INHALE, EXHALE] = BREATH_PATTERNS.slow;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ErrorBoundary } from '@/src/components/app/ErrorBoundary';
+import { ErrorBoundary } from '@/src/components/ui/ErrorBoundary';
 import { Overlay } from '@/src/components/ui/Overlay';
 import { useIsScreenReaderEnabled } from '@/src/hooks/useScreenReader';
 import { getCopingTool } from '@/src/lib/coping/copingTools';

@@ -2,18 +2,17 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { FieldFrame } from '@/src/components/ui/FieldFrame';
+import { FieldRow } from '@/src/components/ui/FieldRow';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { TextField } from '@/src/components/ui/TextField';
 import { PRODUCT_TYPE_LABELS } from '@/src/constants/labels';
 import {
   getPotencyUnit,
   type ProductField,
-  type ProductForm,
   type ProductFormErrors,
 } from '@/src/lib/products/productForm';
 import { MAX_STRAIN_LENGTH, PRODUCT_TYPES } from '@/src/types/product';
-
-import { FieldRow } from './FieldRow';
+import type { ProductForm } from '@/src/types/sessionDraft';
 
 const MAX_QUANTITY_LENGTH = 16;
 const TYPE_OPTIONS = PRODUCT_TYPES.map((value) => ({ value, label: PRODUCT_TYPE_LABELS[value] }));

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MethodTile } from '@/src/components/sessions/MethodTile';
 import { Button } from '@/src/components/ui/Button';
 import { Icon } from '@/src/components/ui/Icon';
 import { ListRow } from '@/src/components/ui/ListRow';
+import { MethodTile } from '@/src/components/ui/MethodTile';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Text } from '@/src/components/ui/Text';
 import { TextField } from '@/src/components/ui/TextField';

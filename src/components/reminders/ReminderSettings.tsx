@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { RowIcon } from '@/src/components/settings/RowIcon';
+import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
@@ -9,8 +9,7 @@ import { useExclusiveTask } from '@/src/hooks/useExclusiveTask';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { useServices } from '@/src/hooks/useServices';
 import { formatTime } from '@/src/lib/dates/formatDates';
-import { getTimestampTime, toTimestamp } from '@/src/lib/dates/localDate';
-import { toLocalMoment } from '@/src/lib/reminders/planReminders';
+import { getTimestampTime, toLocalMoment, toTimestamp } from '@/src/lib/dates/localDate';
 import { useToday } from '@/src/stores/clockStore';
 import { useReminderStatusStore, type ReminderProblem } from '@/src/stores/reminderStatusStore';
 import { updateSettings, useSetting } from '@/src/stores/settingsStore';
@@ -60,9 +59,9 @@ export function ReminderSettings(): ReactElement {
         subtitle={problemMessage ?? 'Skipped after a check-in'}
         leading={
           problem ? (
-            <RowIcon icon="notifications-off" tone="caution" />
+            <IconTile icon="notifications-off" tone="caution" />
           ) : (
-            <RowIcon icon="notifications" />
+            <IconTile icon="notifications" />
           )
         }
         isOn={isEnabled}
@@ -72,7 +71,7 @@ export function ReminderSettings(): ReactElement {
         <ListRow
           title="Open system settings"
           subtitle="Allow notifications for Evenkeel"
-          leading={<RowIcon icon="open" tone="caution" />}
+          leading={<IconTile icon="open" tone="caution" />}
           onPress={openSystemSettings}
         />
       )}
@@ -80,7 +79,7 @@ export function ReminderSettings(): ReactElement {
         <ListRow
           title="Reminder time"
           subtitle={`Around ${formatTime(time)}`}
-          leading={<RowIcon icon="time" />}
+          leading={<IconTile icon="time" />}
           onPress={() => void pickTime()}
         />
       )}

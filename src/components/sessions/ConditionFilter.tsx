@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/src/components/ui/Chip';
-import { ChipGroup } from '@/src/components/ui/ChipGroup';
+import { ConditionSelector } from '@/src/components/ui/ConditionSelector';
 import { CONDITIONS } from '@/src/constants/content';
-import { getConditionName } from '@/src/lib/content/contentLabels';
 import { listRecentConditionIds } from '@/src/lib/sessions/listRecentConditionIds';
 import type { Session } from '@/src/types/session';
 
@@ -21,16 +19,11 @@ export function ConditionFilter({ sessions, conditionId, onChange }: Props): Rea
   ]);
 
   return (
-    <ChipGroup label="Filter by condition" role="radiogroup" layout="scroll">
-      {[null, ...conditionIds].map((id) => (
-        <Chip
-          key={id ?? 'all'}
-          role="radio"
-          label={id === null ? 'All' : getConditionName(id)}
-          isSelected={id === conditionId}
-          onPress={() => onChange(id)}
-        />
-      ))}
-    </ChipGroup>
+    <ConditionSelector
+      label="Filter by condition"
+      conditionIds={[null, ...conditionIds]}
+      value={conditionId}
+      onChange={onChange}
+    />
   );
 }

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
+import { CheckboxChips } from '@/src/components/ui/CheckboxChips';
 import { Chip } from '@/src/components/ui/Chip';
+import { DoubleTapGuard } from '@/src/components/ui/DoubleTapGuard';
 import { FieldError } from '@/src/components/ui/FieldError';
 import { Section } from '@/src/components/ui/Section';
-import { TouchShield } from '@/src/components/ui/TouchShield';
 import { CONDITIONS } from '@/src/constants/content';
 import { getConditionName } from '@/src/lib/content/contentLabels';
 import { listRecentConditionIds } from '@/src/lib/sessions/listRecentConditionIds';
 import { useSessions } from '@/src/stores/sessionStore';
-
-import { CheckboxChips } from './CheckboxChips';
 
 const TITLE = 'What was it for?';
 const ALL_IDS = CONDITIONS.map(({ id }) => id);
@@ -25,14 +24,14 @@ export function ConditionsField({ conditionIds, error, onChange }: Props): React
   ]);
   const [isExpanded, setIsExpanded] = useState(false);
   const remainingIds = ALL_IDS.filter((id) => !initialIds.includes(id));
+  const listedIds = isExpanded ? [...initialIds, ...remainingIds] : initialIds;
 
   return (
     <Section title={TITLE}>
       <FieldError message={error} />
       <CheckboxChips
         label={TITLE}
-        optionIds={isExpanded ? [...initialIds, ...remainingIds] : initialIds}
-        getOptionLabel={getConditionName}
+        options={listedIds.map((id) => ({ id, label: getConditionName(id) }))}
         selectedIds={conditionIds}
         onChange={onChange}
       >
@@ -45,7 +44,7 @@ export function ConditionsField({ conditionIds, error, onChange }: Props): React
         )}
       </CheckboxChips>
       {/* A condition appears at the position of the chip that was pressed. */}
-      {isExpanded && <TouchShield />}
+      {isExpanded && <DoubleTapGuard />}
     </Section>
   );
 }

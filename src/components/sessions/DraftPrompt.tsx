@@ -1,12 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/ui/Button';
 import { Illustration } from '@/src/components/ui/Illustration';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Section } from '@/src/components/ui/Section';
 import { StackScreen } from '@/src/components/ui/StackScreen';
-import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
-import { hideToast } from '@/src/stores/toastStore';
 import { NEW_SESSION_DRAFT_ID, type SessionDraft } from '@/src/types/sessionDraft';
 
 import { DraftRow } from './DraftRow';
@@ -17,11 +15,7 @@ const ILLUSTRATION_HEIGHT = 88;
 type Props = { title: string; draft: SessionDraft; onResume: () => void; onDiscard: () => void };
 
 export function DraftPrompt({ title, draft, onResume, onDiscard }: Props): ReactElement {
-  const isGuarding = useDoubleTapGuard();
   const isNewSession = draft.id === NEW_SESSION_DRAFT_ID;
-
-  // The toast from closing the editor would cover the Resume button.
-  useEffect(() => hideToast(), []);
 
   return (
     <StackScreen
@@ -30,7 +24,7 @@ export function DraftPrompt({ title, draft, onResume, onDiscard }: Props): React
       footer={
         <>
           <Button label="Resume" onPress={onResume} />
-          <Button label="Discard" variant="danger" onPress={() => !isGuarding && onDiscard()} />
+          <Button label="Discard" variant="danger" onPress={onDiscard} />
         </>
       }
     >

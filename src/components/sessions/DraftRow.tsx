@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/src/components/ui/Badge';
 import { ListRow } from '@/src/components/ui/ListRow';
+import { MethodTile } from '@/src/components/ui/MethodTile';
 import { METHOD_LABELS } from '@/src/constants/labels';
 import { getConditionName } from '@/src/lib/content/contentLabels';
 import { formatStartTime } from '@/src/lib/sessions/sessionTime';
@@ -9,8 +10,6 @@ import { joinDetails } from '@/src/lib/text/joinDetails';
 import { useToday } from '@/src/stores/clockStore';
 import { useProduct } from '@/src/stores/productStore';
 import type { SessionForm } from '@/src/types/sessionDraft';
-
-import { MethodTile } from './MethodTile';
 
 export function DraftRow({
   form,

@@ -4,12 +4,11 @@ import { View } from 'react-native';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
+import { MethodTile } from '@/src/components/ui/MethodTile';
 import { formatProductDetails, getProductName } from '@/src/lib/products/formatProduct';
 import { useSetting } from '@/src/stores/settingsStore';
 import type { Product } from '@/src/types/product';
 import type { Method } from '@/src/types/session';
-
-import { MethodTile } from './MethodTile';
 
 type Props = {
   product: Product | undefined;

@@ -1,8 +1,9 @@
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
-import { FieldRow } from '@/src/components/products/FieldRow';
+import { CheckboxChips } from '@/src/components/ui/CheckboxChips';
 import { FieldError } from '@/src/components/ui/FieldError';
+import { FieldRow } from '@/src/components/ui/FieldRow';
 import { Section } from '@/src/components/ui/Section';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { TextField } from '@/src/components/ui/TextField';
@@ -13,11 +14,9 @@ import type { SessionFormErrors, ValidatedField } from '@/src/lib/sessions/valid
 import { MAX_AMOUNT_LENGTH, MAX_SESSION_NOTES_LENGTH, type Method } from '@/src/types/session';
 import type { SessionForm } from '@/src/types/sessionDraft';
 
-import { CheckboxChips } from './CheckboxChips';
 import { ConditionsField } from './ConditionsField';
 import { StartTimeField } from './StartTimeField';
 
-const SIDE_EFFECT_IDS = SIDE_EFFECTS.map(({ id }) => id);
 const HELPED_ANSWERS = [...HELPED_OPTIONS, { value: null, label: 'Too soon to tell' }];
 const AMOUNT_EXAMPLES: Record<Method, string> = {
   'flower-smoke': 'e.g. 0.3 g',
@@ -95,8 +94,10 @@ export function SessionFields({
         <Section key={id} title={`${name}: what changed?`}>
           <CheckboxChips
             label={`${name} effects`}
-            optionIds={effectIds}
-            getOptionLabel={getEffectLabel}
+            options={effectIds.map((effectId) => ({
+              id: effectId,
+              label: getEffectLabel(effectId),
+            }))}
             selectedIds={form.effectIds}
             onChange={(selectedIds) => onChange({ effectIds: selectedIds })}
           />
@@ -106,8 +107,7 @@ export function SessionFields({
       <Section title="Any side effects?">
         <CheckboxChips
           label="Side effects"
-          optionIds={SIDE_EFFECT_IDS}
-          getOptionLabel={getEffectLabel}
+          options={SIDE_EFFECTS}
           selectedIds={form.sideEffectIds}
           onChange={(sideEffectIds) => onChange({ sideEffectIds })}
         />

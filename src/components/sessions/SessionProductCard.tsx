@@ -6,10 +6,10 @@ import { showProductPicker } from '@/src/components/products/showProductPicker';
 import { Button } from '@/src/components/ui/Button';
 import { ButtonRow } from '@/src/components/ui/ButtonRow';
 import { Card } from '@/src/components/ui/Card';
+import { DoubleTapGuard } from '@/src/components/ui/DoubleTapGuard';
 import { FieldFrame } from '@/src/components/ui/FieldFrame';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { Text } from '@/src/components/ui/Text';
-import { TouchShield } from '@/src/components/ui/TouchShield';
 import { METHOD_LABELS } from '@/src/constants/labels';
 import {
   EMPTY_PRODUCT_VALUES,
@@ -129,7 +129,7 @@ export function SessionProductCard({
         methodField
       )}
       {/* The pressed button is removed, and the adjacent control grows into its position. */}
-      {isExpanded && <TouchShield key={`shield-${form.productId}`} />}
+      {isExpanded && <DoubleTapGuard key={`guard-${form.productId}`} />}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import type { AccessibilityProps } from 'react-native';
 
 import { Badge } from '@/src/components/ui/Badge';
 import { ListRow } from '@/src/components/ui/ListRow';
+import { MethodTile } from '@/src/components/ui/MethodTile';
 import type { Tone } from '@/src/components/ui/tones';
 import { METHOD_LABELS } from '@/src/constants/labels';
 import { getConditionName } from '@/src/lib/content/contentLabels';
@@ -13,8 +14,6 @@ import { formatHelped } from '@/src/lib/sessions/formatHelped';
 import { joinDetails } from '@/src/lib/text/joinDetails';
 import { useProduct } from '@/src/stores/productStore';
 import type { Session } from '@/src/types/session';
-
-import { MethodTile } from './MethodTile';
 
 const HELPED_TONES: Tone[] = ['neutral', 'info', 'primary', 'primary'];
 

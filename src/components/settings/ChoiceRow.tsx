@@ -2,10 +2,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '@/src/components/ui/Icon';
+import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
-
-import { RowIcon } from './RowIcon';
 
 type Props<Value> = ComponentProps<typeof SegmentedControl<Value>> & {
   icon: IconName;
@@ -19,7 +18,7 @@ export function ChoiceRow<Value>({ icon, subtitle, ...controlProps }: Props<Valu
       <ListRow
         title={controlProps.label}
         subtitle={subtitle}
-        leading={<RowIcon icon={icon} tone="info" />}
+        leading={<IconTile icon={icon} tone="info" />}
       />
       <SegmentedControl {...controlProps} />
     </View>

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 
+import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
 
-import { RowIcon } from './RowIcon';
-
-type Props = ComponentProps<typeof RowIcon> & {
+type Props = ComponentProps<typeof IconTile> & {
   title: string;
   subtitle?: string;
   routeName: 'Triggers' | 'Products' | 'Backup' | 'Restore' | 'DeleteAll' | 'Tip' | 'About';
@@ -19,7 +18,7 @@ export function LinkRow({ title, subtitle, routeName, icon, tone }: Props): Reac
       title={title}
       subtitle={subtitle}
       titleColor={tone === 'danger' ? 'danger' : 'foreground'}
-      leading={<RowIcon icon={icon} tone={tone} />}
+      leading={<IconTile icon={icon} tone={tone} />}
       onPress={() => navigation.navigate(routeName)}
     />
   );

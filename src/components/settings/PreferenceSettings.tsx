@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { IconTile } from '@/src/components/ui/IconTile';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
-import { useSinglePress } from '@/src/hooks/useSinglePress';
 import { updateSettings, useSetting } from '@/src/stores/settingsStore';
 
 import { ChoiceRow } from './ChoiceRow';
-import { RowIcon } from './RowIcon';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -23,7 +22,6 @@ export function PreferenceSettings(): ReactElement {
   const theme = useSetting('theme');
   const unitsPct = useSetting('unitsPct');
   const hapticsEnabled = useSetting('hapticsEnabled');
-  const toggleHaptics = useSinglePress(() => updateSettings({ hapticsEnabled: !hapticsEnabled }));
 
   return (
     <RowGroup>
@@ -45,9 +43,9 @@ export function PreferenceSettings(): ReactElement {
       <SwitchRow
         title="Haptics"
         subtitle="Light taps you can feel"
-        leading={<RowIcon icon="pulse" tone="info" />}
+        leading={<IconTile icon="pulse" tone="info" />}
         isOn={hapticsEnabled}
-        onChange={toggleHaptics}
+        onChange={(isOn) => updateSettings({ hapticsEnabled: isOn })}
       />
     </RowGroup>
   );

@@ -1,12 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
+import { DoubleTapGuard } from '@/src/components/ui/DoubleTapGuard';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Notice } from '@/src/components/ui/Notice';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Section } from '@/src/components/ui/Section';
-import { DOUBLE_TAP_WINDOW_MS } from '@/src/hooks/useDoubleTapGuard';
 import { showToast } from '@/src/stores/toastStore';
 import { updateTrigger, useTriggers } from '@/src/stores/triggerStore';
 import type { TriggerOption } from '@/src/types/trigger';
@@ -19,25 +19,17 @@ export function TriggerLists(): ReactElement {
   const archivedTriggers = triggers.filter(({ archived }) => archived);
 
   // When rows move, the second tap of a double tap would hit another trigger.
-  const [isGuarding, setIsGuarding] = useState(false);
-  useEffect(() => {
-    if (!isGuarding) return;
-    const timer = setTimeout(() => setIsGuarding(false), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timer);
-  }, [isGuarding]);
+  const [layoutChangeCount, setLayoutChangeCount] = useState(0);
+  const restartGuard = (): void => setLayoutChangeCount(layoutChangeCount + 1);
 
   function setArchived(trigger: TriggerOption, archived: boolean): void {
-    setIsGuarding(true);
+    restartGuard();
     updateTrigger(trigger, { archived });
     showToast(`${archived ? 'Archived' : 'Restored'} “${trigger.label}”`);
   }
 
   return (
-    <View
-      // A flattened view would move its native children, and an open form would lose focus.
-      collapsable={false}
-      className={`gap-3 ${isGuarding ? 'pointer-events-none' : 'pointer-events-auto'}`}
-    >
+    <View className="gap-3">
       <Section title="In your check-in" description="Archive any that you’d rather not see.">
         {activeTriggers.length === 0 ? (
           <Notice message="Your list is empty. Add a trigger above, or restore one below." />
@@ -48,7 +40,7 @@ export function TriggerLists(): ReactElement {
                 key={trigger.id}
                 trigger={trigger}
                 onArchive={() => setArchived(trigger, true)}
-                onFormClose={() => setIsGuarding(true)}
+                onFormClose={restartGuard}
               />
             ))}
           </RowGroup>
@@ -76,6 +68,7 @@ export function TriggerLists(): ReactElement {
           </RowGroup>
         </Section>
       )}
+      {layoutChangeCount > 0 && <DoubleTapGuard key={layoutChangeCount} />}
     </View>
   );
 }

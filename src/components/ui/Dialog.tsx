@@ -3,9 +3,9 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -29,15 +29,12 @@ export function Dialog({
   children,
 }: Props): ReactElement {
   const { bottom: bottomInset } = useSafeAreaInsets();
-  const isGuarding = useDoubleTapGuard();
   useAnnouncement(spokenMessage ? `${title} ${spokenMessage}` : title);
 
   return (
     <Overlay label={title} onBack={onDismiss}>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={CONTAINER_STYLE}>
-        <View
-          className={`flex-1 justify-end bg-scrim ${isGuarding ? 'pointer-events-none' : 'pointer-events-auto'}`}
-        >
+        <View className="flex-1 justify-end bg-scrim">
           <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} className="min-h-4 grow" />
           <View className="w-full max-w-content shrink self-center rounded-t-[24px] bg-surface">
             <ScrollView keyboardShouldPersistTaps="handled">
@@ -54,6 +51,7 @@ export function Dialog({
           </View>
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Overlay>
   );
 }

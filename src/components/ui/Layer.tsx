@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TouchShield } from './TouchShield';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 type Props = { isCovered: boolean; children: ReactNode };
 
@@ -21,7 +21,7 @@ export function Layer({ isCovered, children }: Props): ReactElement {
       className={`flex-1 ${isCovered ? 'pointer-events-none' : 'pointer-events-auto'}`}
     >
       {children}
-      {wasCovered && !isCovered && <TouchShield />}
+      {wasCovered && !isCovered && <DoubleTapGuard />}
     </View>
   );
 }

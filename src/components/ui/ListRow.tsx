@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { type AccessibilityProps, useWindowDimensions, View } from 'react-native';
 
 import type { ColorRole } from '@/src/constants/theme';
 
@@ -11,6 +11,7 @@ type Props = AccessibilityProps & {
   title: string;
   subtitle?: string;
   titleColor?: ColorRole;
+  /** Decorative: it gives its space to enlarged text. */
   leading?: ReactNode;
   /** Shown at the end of the title, and below it when space is short. */
   accessory?: ReactNode;
@@ -19,6 +20,8 @@ type Props = AccessibilityProps & {
   onPress?: () => void;
 };
 
+/** At a font scale of 1. In a narrower window `leading` is omitted, so that words do not break. */
+const MIN_LEADING_WINDOW_WIDTH = 240;
 const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-3';
 
 export function ListRow({
@@ -31,9 +34,11 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+
   const content = (
     <>
-      {leading}
+      {width >= MIN_LEADING_WINDOW_WIDTH * fontScale && leading}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="bodyStrong" color={titleColor} className="max-w-full">

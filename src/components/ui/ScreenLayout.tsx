@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -7,7 +7,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { registerFooter } from '@/src/stores/toastStore';
+
 import { ContentColumn } from './ContentColumn';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 const CARET_CLEARANCE = 32;
 const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
@@ -20,7 +23,10 @@ export type ScreenLayoutProps = {
   children?: ReactNode;
 };
 
-/** A full-height layout with scrolling content. It does not depend on the navigator. */
+/**
+ * A full-height layout with scrolling content. It does not depend on the navigator. It can appear
+ * under a finger, so each mount ignores the second tap of a double tap.
+ */
 export function ScreenLayout({
   header,
   footer,
@@ -29,6 +35,9 @@ export function ScreenLayout({
 }: ScreenLayoutProps): ReactElement {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const visibleFooterHeight = footer ? footerHeight : 0;
+
+  useEffect(() => registerFooter(visibleFooterHeight), [visibleFooterHeight]);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: bottomInset }}>
@@ -36,7 +45,7 @@ export function ScreenLayout({
       <KeyboardAwareScrollView
         ref={scrollRef}
         tabIndex={0}
-        bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
+        bottomOffset={visibleFooterHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={SCROLL_CONTENT_STYLE}
       >
@@ -52,6 +61,7 @@ export function ScreenLayout({
           </View>
         </KeyboardStickyView>
       )}
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -1,32 +1,30 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
-import { useDoubleTapGuard } from '@/src/hooks/useDoubleTapGuard';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 
 import { StackScreen } from './StackScreen';
 
 /**
  * One of several views that replace each other within a route. `onExit` also handles Android's
- * back button; the route's first view omits it. A view appears with no transition, so it ignores
- * the second tap of a double tap.
+ * back button and the iOS back swipe; the route's first view omits it.
  */
 export function SubScreen(props: ComponentProps<typeof StackScreen>): ReactElement {
   const { title, onExit } = props;
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const isGuarding = useDoubleTapGuard();
   useAndroidBack(() => onExit?.(), isFocused && onExit !== undefined);
+  // Any action other than the back swipe, such as a deep link, removes the route.
+  usePreventRemove(onExit !== undefined, ({ data: { action } }) => {
+    if (action.type === 'POP') onExit?.();
+    else navigation.dispatch(action);
+  });
   useAnnouncement(title);
 
   return (
-    <View
-      // A flattened view would move its native children when the guard lifts.
-      collapsable={false}
-      onAccessibilityEscape={onExit}
-      className={`flex-1 ${isGuarding ? 'pointer-events-none' : 'pointer-events-auto'}`}
-    >
+    <View onAccessibilityEscape={onExit} className="flex-1">
       <StackScreen {...props} />
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useHaptics } from '@/src/hooks/useHaptics';
+import { useSinglePress } from '@/src/hooks/useSinglePress';
 
 import { ListRow } from './ListRow';
 
@@ -16,15 +17,16 @@ type Props = {
 /** The whole row is the switch, since a native switch alone is a small target. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: Props): ReactElement {
   const playHaptic = useHaptics();
+  const toggleSwitch = useSinglePress(() => {
+    playHaptic('select');
+    onChange(!isOn);
+  });
   return (
     <ListRow
       {...rowProps}
       role="switch"
       aria-checked={isOn}
-      onPress={() => {
-        playHaptic('select');
-        onChange(!isOn);
-      }}
+      onPress={toggleSwitch}
       trailing={
         <View
           className={`h-8 w-13 justify-center rounded-full border-2 px-0.5 ${isOn ? 'items-end border-primary bg-primary' : 'items-start border-outline bg-surface-muted'}`}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MethodTile } from '@/src/components/sessions/MethodTile';
 import { Icon } from '@/src/components/ui/Icon';
+import { MethodTile } from '@/src/components/ui/MethodTile';
 import { Text } from '@/src/components/ui/Text';
 import type { WhatHelpsRow } from '@/src/lib/whatHelps/computeWhatHelps';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/src/components/ui/Badge';
-import type { IdCount } from '@/src/lib/insights/countIds';
+import type { IdCount } from '@/src/lib/collections/countIds';
 import { describeSideEffect } from '@/src/lib/whatHelps/describeWhatHelps';
 
 export function SideEffectBadges({ sideEffects }: { sideEffects: IdCount[] }): ReactElement | null {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BarLabel } from '@/src/components/insights/BarLabel';
 import { Badge } from '@/src/components/ui/Badge';
+import { BarLabel } from '@/src/components/ui/BarLabel';
 import { Card, CARD_CLASS } from '@/src/components/ui/Card';
 import { ProgressBar } from '@/src/components/ui/ProgressBar';
 import { Text } from '@/src/components/ui/Text';

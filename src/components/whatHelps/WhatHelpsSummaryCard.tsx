@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ChartCard } from '@/src/components/insights/ChartCard';
 import { Button } from '@/src/components/ui/Button';
+import { ChartCard } from '@/src/components/ui/ChartCard';
 import type { RangeRecords } from '@/src/hooks/useRangeRecords';
 import type { ConditionCount } from '@/src/lib/insights/countConditions';
 import type { RangePreset } from '@/src/lib/insights/rangePresets';

@@ -1,4 +1,4 @@
-import { formatFullDate, formatShortDate } from '@/src/lib/dates/formatDates';
+import { formatCompactDate, formatFullDate } from '@/src/lib/dates/formatDates';
 import type { ToleranceBreak } from '@/src/types/toleranceBreak';
 
 import { getBreakRange } from './getBreakRange';
@@ -21,7 +21,5 @@ export function formatBreakDates(toleranceBreak: ToleranceBreak, today: string):
 
   const { startDate, endDate } = range;
   if (startDate === endDate) return formatFullDate(startDate);
-  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-  const startText = isSameYear ? formatShortDate(startDate) : formatFullDate(startDate);
-  return `${startText} – ${formatFullDate(endDate)}`;
+  return `${formatCompactDate(startDate, endDate)} – ${formatFullDate(endDate)}`;
 }

@@ -1,10 +1,10 @@
-import { toDayIndex } from '@/src/lib/dates/dayIndex';
+import { countRangeDays } from '@/src/lib/dates/dayIndex';
 import { formatCount } from '@/src/lib/text/formatNumbers';
 import type { ToleranceBreak } from '@/src/types/toleranceBreak';
 
 /** Returns 1 on `startDate`, and 0 or less before it. The result can exceed the goal. */
 export function getDayNumber(startDate: string, date: string): number {
-  return toDayIndex(date) - toDayIndex(startDate) + 1;
+  return countRangeDays({ startDate, endDate: date });
 }
 
 /** Returns true if a day is checked or day 1 has passed, since a user may never check a day. */

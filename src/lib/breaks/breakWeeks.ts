@@ -1,9 +1,8 @@
+import { DAYS_PER_WEEK } from '@/src/constants/time';
 import { addDaysToDate } from '@/src/lib/dates/dayIndex';
 import type { ToleranceBreak } from '@/src/types/toleranceBreak';
 
 import { getDayNumber } from './breakProgress';
-
-export const DAYS_PER_WEEK = 7;
 
 export type BreakWeek = { dates: string[]; firstDayNumber: number; lastDayNumber: number };
 

@@ -1,3 +1,4 @@
+import { computeMean } from '@/src/lib/collections/computeMean';
 import { addDaysToDate, createTrailingRange } from '@/src/lib/dates/dayIndex';
 import { selectRatedDays, type RatedDay } from '@/src/lib/insights/selectRecords';
 import type { CheckIn } from '@/src/types/checkIn';
@@ -52,6 +53,8 @@ export function compareBreakPeriods(
 }
 
 function summarizeValues(values: number[], isComparable: boolean): PeriodMean {
-  const total = values.reduce((sum, value) => sum + value, 0);
-  return { mean: isComparable ? total / values.length : null, count: values.length };
+  return {
+    mean: isComparable ? computeMean(values, (value) => value) : null,
+    count: values.length,
+  };
 }

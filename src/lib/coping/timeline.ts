@@ -1,6 +1,5 @@
+import { MS_PER_SECOND } from '@/src/constants/time';
 import type { BreathingStep, CopingScript, GuidanceStep } from '@/src/types/copingTool';
-
-export const MS_PER_SECOND = 1000;
 
 export type BreathPhase = 'inhale' | 'hold' | 'exhale';
 

@@ -18,7 +18,7 @@ export function createCheckInsCsv({
 }: Pick<Journal, 'checkIns' | 'triggers'>): Promise<string> {
   const triggerLabelById = new Map(listTriggers(triggers).map(({ id, label }) => [id, label]));
   const getTriggerLabel = (id: string): string => triggerLabelById.get(id) ?? 'Unknown trigger';
-  const sortedCheckIns = [...checkIns].sort((a, b) => (a.date < b.date ? -1 : 1));
+  const sortedCheckIns = [...checkIns].sort((first, second) => (first.date < second.date ? -1 : 1));
 
   return formatCsv(sortedCheckIns, [
     ['Date', ({ date }) => date],

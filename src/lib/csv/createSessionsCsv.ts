@@ -46,7 +46,7 @@ export function createSessionsCsv({
     product: productById.get(session.productId),
     startTimeMs: Date.parse(session.startedAt),
   }));
-  rows.sort((a, b) => a.startTimeMs - b.startTimeMs);
+  rows.sort((first, second) => first.startTimeMs - second.startTimeMs);
   return formatCsv(rows, COLUMNS);
 }
 

@@ -1,13 +1,18 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+import { MS_PER_MINUTE } from '@/src/constants/time';
 import { formatCount } from '@/src/lib/text/formatNumbers';
+import type { DateRange } from '@/src/types/common';
 
 import { toDayIndex } from './dayIndex';
 
-const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
+
+function isSameYear(date: string, otherDate: string): boolean {
+  return date.slice(0, 4) === otherDate.slice(0, 4);
+}
 
 /** `Jan 10` */
 export function formatShortDate(date: string): string {
@@ -19,10 +24,26 @@ export function formatFullDate(date: string): string {
   return format(parseISO(date), 'MMM d, yyyy');
 }
 
+/** `Jan 10`, with the year if it differs from that of `referenceDate`. */
+export function formatCompactDate(date: string, referenceDate: string): string {
+  return isSameYear(date, referenceDate) ? formatShortDate(date) : formatFullDate(date);
+}
+
+/** `Sunday, January 10, 2027` */
+export function formatFullWeekdayDate(date: string): string {
+  return format(parseISO(date), 'EEEE, MMMM d, yyyy');
+}
+
 /** `Sunday, January 10`, with the year if it differs from that of `today`. */
 export function formatWeekdayDate(date: string, today: string): string {
-  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(parseISO(date), isSameYear ? 'EEEE, MMMM d' : 'EEEE, MMMM d, yyyy');
+  return isSameYear(date, today)
+    ? format(parseISO(date), 'EEEE, MMMM d')
+    : formatFullWeekdayDate(date);
+}
+
+/** Formats a `YYYY-MM` month as `December 2026`. */
+export function formatMonth(month: string): string {
+  return format(parseISO(month), 'MMMM yyyy');
 }
 
 /** `Today`, `Yesterday`, or the result of `formatWeekdayDate`. */
@@ -47,4 +68,10 @@ export function formatElapsedTime(timestamp: string, now: Date): string {
   if (hourCount < 1) return `${formatCount(minuteCount, 'minute')} ago`;
   if (hourCount < HOURS_PER_DAY) return `${formatCount(hourCount, 'hour')} ago`;
   return `${formatCount(Math.floor(hourCount / HOURS_PER_DAY), 'day')} ago`;
+}
+
+/** `Oct 13, 2026 to Jan 10, 2027` */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  if (startDate === endDate) return formatFullDate(startDate);
+  return `${formatFullDate(startDate)} to ${formatFullDate(endDate)}`;
 }

@@ -1,4 +1,5 @@
 import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the local calendar date of `moment` as `YYYY-MM-DD`. */
 export function toLocalDate(moment: Date): string {
@@ -18,4 +19,14 @@ export function getTimestampDate(timestamp: string): string {
 /** Returns the wall-clock time at which `timestamp` was recorded, as `HH:mm`. */
 export function getTimestampTime(timestamp: string): string {
   return timestamp.slice(11, 16);
+}
+
+/** Returns the month of a date or timestamp as `YYYY-MM`. */
+export function getDateMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+/** Returns the moment at which the local clock shows `time` (`HH:mm`) on `date`. */
+export function toLocalMoment(date: string, time: string): Date {
+  return parseISO(`${date}T${time}`);
 }

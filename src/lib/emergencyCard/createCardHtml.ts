@@ -1,6 +1,6 @@
 import { PALETTES } from '@/src/constants/theme';
 import { createPrintDocument } from '@/src/lib/pdf/createPrintDocument';
-import { escapeHtml } from '@/src/lib/text/escapeHtml';
+import { type Markup, renderMarkup } from '@/src/lib/pdf/markup';
 
 import type { CardContent, CardSection } from './getCardContent';
 
@@ -19,19 +19,19 @@ section p { white-space: pre-wrap; }
 footer { padding: 7pt 22pt; border-radius: 0 0 14pt 14pt; background: ${colors.dangerContainer}; color: ${colors.danger}; break-inside: avoid; }
 footer h2 { color: inherit; font-size: 13pt; letter-spacing: 0; text-transform: none; }`;
 
-function renderSection({ heading, text }: CardSection): string {
-  return `<section><h2>${escapeHtml(heading)}</h2><p dir="auto">${escapeHtml(text)}</p></section>`;
+function renderSection({ heading, text }: CardSection): Markup {
+  return renderMarkup`<section><h2>${heading}</h2><p dir="auto">${text}</p></section>`;
 }
 
 export function createCardHtml({ overline, title, sections, crisisLine }: CardContent): string {
-  const overlineHtml = overline === null ? '' : `<p>${escapeHtml(overline)}</p>`;
+  const overlineMarkup = overline !== null && renderMarkup`<p>${overline}</p>`;
   return createPrintDocument({
     title: 'Emergency card',
     css: CARD_CSS,
-    bodyHtml: `<main>
-<header>${overlineHtml}<h1>${escapeHtml(title)}</h1></header>
-<article>${sections.map(renderSection).join('\n')}</article>
+    bodyHtml: renderMarkup`<main>
+<header>${overlineMarkup}<h1>${title}</h1></header>
+<article>${sections.map(renderSection)}</article>
 <footer>${renderSection(crisisLine)}</footer>
-</main>`,
+</main>`.source,
   });
 }

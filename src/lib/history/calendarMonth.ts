@@ -1,22 +1,10 @@
 import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 
+import { DAYS_PER_WEEK } from '@/src/constants/time';
 import { addDaysToDate } from '@/src/lib/dates/dayIndex';
 import { toLocalDate } from '@/src/lib/dates/localDate';
-
-const DAYS_PER_WEEK = 7;
-
-/** Returns the month of `date` as `YYYY-MM`. */
-export function getDateMonth(date: string): string {
-  return date.slice(0, 7);
-}
-
-/** `December 2026` */
-export function formatMonth(month: string): string {
-  return format(parseISO(month), 'MMMM yyyy');
-}
 
 /** Returns the dates of `month` in rows of Sunday to Saturday. A cell outside it is null. */
 export function listCalendarWeeks(month: string): (string | null)[][] {

@@ -1,6 +1,6 @@
+import { countIds } from '@/src/lib/collections/countIds';
 import type { TriggerOption } from '@/src/types/trigger';
 
-import { countIds } from './countIds';
 import { summarizeDays, type DayGroup } from './dayGroups';
 import type { RatedDay } from './selectRecords';
 

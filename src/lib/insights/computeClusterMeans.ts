@@ -1,6 +1,6 @@
+import { computeMean } from '@/src/lib/collections/computeMean';
 import { CLUSTER_IDS, type ClusterId } from '@/src/types/checkIn';
 
-import { computeMean } from './computeMean';
 import type { RatedDay } from './selectRecords';
 
 export type ClusterMeans = Record<ClusterId, number>;

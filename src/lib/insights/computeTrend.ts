@@ -1,4 +1,5 @@
-import { computeMean } from './computeMean';
+import { computeMean } from '@/src/lib/collections/computeMean';
+
 import type { RatedDay } from './selectRecords';
 
 export const MOVING_AVERAGE_DAY_COUNT = 7;

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@/src/constants/time';
 import { groupBy } from '@/src/lib/collections/groupBy';
 import {
   addDaysToDate,
@@ -9,7 +10,7 @@ import type { DateRange } from '@/src/types/common';
 
 import type { Insights } from './computeInsights';
 import { summarizeDays } from './dayGroups';
-import { DAYS_PER_WEEK, getBucketWeekCount } from './weekBuckets';
+import { getBucketWeekCount } from './weekBuckets';
 
 const MAX_PERIOD_COUNT = 26;
 

@@ -1,6 +1,5 @@
+import { countIds } from '@/src/lib/collections/countIds';
 import type { Session } from '@/src/types/session';
-
-import { countIds } from './countIds';
 
 export type ConditionCount = { conditionId: string; sessionCount: number };
 

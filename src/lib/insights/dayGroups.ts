@@ -1,4 +1,4 @@
-import { computeMean } from './computeMean';
+import { computeMean } from '@/src/lib/collections/computeMean';
 
 /** `meanSeverity` is null only when `dayCount` is 0. */
 export type DayGroup = { meanSeverity: number | null; dayCount: number };

@@ -33,7 +33,7 @@ export function formatMean(value: number | null): string {
 }
 
 /** `0.52` or `−0.52`, with a typographic minus sign. */
-export function formatCorrelation(correlation: number): string {
+function formatCorrelation(correlation: number): string {
   const magnitude = Math.abs(correlation).toFixed(2);
   return correlation < 0 && Number(magnitude) > 0 ? `−${magnitude}` : magnitude;
 }

@@ -1,10 +1,11 @@
+import { DAYS_PER_WEEK } from '@/src/constants/time';
+import { computeMean } from '@/src/lib/collections/computeMean';
 import { groupBy } from '@/src/lib/collections/groupBy';
 import { countRangeDays, toDayIndex } from '@/src/lib/dates/dayIndex';
 import type { DateRange } from '@/src/types/common';
 
-import { computeMean } from './computeMean';
 import { MOVING_AVERAGE_DAY_COUNT, type TrendPoint } from './computeTrend';
-import { DAYS_PER_WEEK, getBucketWeekCount } from './weekBuckets';
+import { getBucketWeekCount } from './weekBuckets';
 
 const MAX_TREND_POINT_COUNT = 100;
 

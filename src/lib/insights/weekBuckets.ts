@@ -1,4 +1,4 @@
-export const DAYS_PER_WEEK = 7;
+import { DAYS_PER_WEEK } from '@/src/constants/time';
 
 /** Returns the fewest whole weeks per bucket that split `dayCount` into `maxBucketCount` or fewer. */
 export function getBucketWeekCount(dayCount: number, maxBucketCount: number): number {

@@ -15,7 +15,7 @@ export function listProductUsage(products: Product[], sessions: Session[]): Prod
 
   return products
     .map((product) => ({ product, lastSession: lastSessionById.get(product.id) }))
-    .sort((a, b) => getLastUseTime(b) - getLastUseTime(a));
+    .sort((first, second) => getLastUseTime(second) - getLastUseTime(first));
 }
 
 function getLastUseTime({ lastSession }: ProductUsage): number {

@@ -15,7 +15,6 @@ import type { ProductForm } from '@/src/types/sessionDraft';
 import { MG_PER_GRAM_PER_PCT, formatPotency } from './formatProduct';
 import { QUANTITY_FRACTION_DIGITS, parseQuantity, type QuantityUnit } from './parseQuantity';
 
-export type { ProductForm };
 export type ProductField = keyof ProductValues;
 export type ProductFormErrors = Partial<Record<ProductField, string>>;
 export type ProductFormResult =

@@ -1,7 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
-
 import { addDaysToDate } from '@/src/lib/dates/dayIndex';
-import { toLocalDate } from '@/src/lib/dates/localDate';
+import { toLocalDate, toLocalMoment } from '@/src/lib/dates/localDate';
 
 /** `weekday` runs from 1 (Sunday) to 7, as in expo-notifications. */
 export type ReminderTrigger =
@@ -19,11 +17,6 @@ export type ReminderState = {
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 /** Half a year. With the six weekly triggers it stays under iOS's limit of 64. */
 const DATE_TRIGGER_COUNT = 26;
-
-/** Returns the moment at which the local clock shows `time` (`HH:mm`) on `date`. */
-export function toLocalMoment(date: string, time: string): Date {
-  return parseISO(`${date}T${time}`);
-}
 
 /**
  * Returns triggers that fire once a day at `time` without another launch. A repeating trigger

@@ -1,6 +1,6 @@
+import { DAYS_PER_WEEK } from '@/src/constants/time';
+import { computeMean } from '@/src/lib/collections/computeMean';
 import { addDaysToDate, countRangeDays, createTrailingRange } from '@/src/lib/dates/dayIndex';
-import { computeMean } from '@/src/lib/insights/computeMean';
-import { DAYS_PER_WEEK } from '@/src/lib/insights/weekBuckets';
 import type { DateRange } from '@/src/types/common';
 
 const COMPARISON_DAY_COUNT = 14;

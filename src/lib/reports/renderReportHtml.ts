@@ -1,6 +1,6 @@
 import { DISCLAIMER } from '@/src/constants/labels';
 import { countRangeDays } from '@/src/lib/dates/dayIndex';
-import { formatFullDate } from '@/src/lib/dates/formatDates';
+import { formatDateRange, formatFullDate } from '@/src/lib/dates/formatDates';
 import { computeInsights } from '@/src/lib/insights/computeInsights';
 import { createPrintDocument } from '@/src/lib/pdf/createPrintDocument';
 import { renderMarkup, type Markup } from '@/src/lib/pdf/markup';
@@ -10,7 +10,6 @@ import { joinDetails } from '@/src/lib/text/joinDetails';
 import { renderCard, renderCardRow, renderLongCard, renderNote } from './elements';
 import { REPORT_CSS } from './reportCss';
 import { CHECK_IN_SECTION_IDS, type ReportData } from './reportData';
-import { formatDateRange } from './reportRange';
 import { renderBreakSection } from './sections/breakSection';
 import { renderUseSection } from './sections/cannabisUseSection';
 import {

@@ -1,3 +1,4 @@
+import { URGE_SURFING_TOOL_ID } from '@/src/lib/coping/copingTools';
 import { isDateInRange } from '@/src/lib/dates/dayIndex';
 import { getTimestampDate } from '@/src/lib/dates/localDate';
 import { listBreakRanges } from '@/src/lib/insights/breakRanges';
@@ -14,9 +15,6 @@ import { getReportRange } from './reportRange';
 export const CHECK_IN_SECTION_IDS: ReportSectionId[] = ['symptoms', 'sleep', 'triggers'];
 const SESSION_SECTION_IDS: ReportSectionId[] = ['use', 'outcomes'];
 export const CANNABIS_SECTION_IDS: ReportSectionId[] = [...SESSION_SECTION_IDS, 'breaks'];
-
-/** Its name implies cravings, so its runs count as cannabis information. */
-const CRAVING_TOOL_ID = 'urge-surfing';
 
 /** The input of every report section. A list is empty when no included section may show it. */
 export type ReportData = {
@@ -37,9 +35,10 @@ export function selectReportData(journal: Journal, today: string): ReportData {
     sectionIds.some((sectionId) => journal.report.sectionIds.includes(sectionId));
 
   const isCannabisIncluded = isIncluded(...CANNABIS_SECTION_IDS);
+  // The name of urge surfing implies cravings, so its runs count as cannabis information.
   const isRunListed = ({ toolId, startedAt }: CopingRun): boolean =>
     isDateInRange(getTimestampDate(startedAt), range) &&
-    (isCannabisIncluded || toolId !== CRAVING_TOOL_ID);
+    (isCannabisIncluded || toolId !== URGE_SURFING_TOOL_ID);
   const isBreakListed = (toleranceBreak: ToleranceBreak): boolean =>
     listBreakRanges([toleranceBreak], range, today).length > 0;
 

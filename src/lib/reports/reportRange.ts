@@ -1,5 +1,4 @@
 import { createTrailingRange } from '@/src/lib/dates/dayIndex';
-import { formatFullDate } from '@/src/lib/dates/formatDates';
 import type { DateRange } from '@/src/types/common';
 import type { ReportFields } from '@/src/types/report';
 
@@ -22,10 +21,4 @@ export function getRangeError({ startDate, endDate }: DateRange, today: string):
   if (startDate > endDate) return 'The start date is after the end date. Change one of them.';
   if (endDate > today) return 'The end date is in the future. Choose today or earlier.';
   return null;
-}
-
-/** `Oct 13, 2026 to Jan 10, 2027` */
-export function formatDateRange({ startDate, endDate }: DateRange): string {
-  if (startDate === endDate) return formatFullDate(startDate);
-  return `${formatFullDate(startDate)} to ${formatFullDate(endDate)}`;
 }

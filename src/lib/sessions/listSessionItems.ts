@@ -19,7 +19,7 @@ export function listSessionItems(
 
   return days.flatMap(([, daySessions]) =>
     daySessions
-      .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt))
+      .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt))
       .map((session, index) => ({
         session,
         isFirstOfDay: index === 0,

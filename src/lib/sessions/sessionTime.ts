@@ -1,13 +1,13 @@
 import { parseISO } from 'date-fns/parseISO';
 
-import {
-  formatFullDate,
-  formatRelativeDate,
-  formatShortDate,
-  formatTime,
-} from '@/src/lib/dates/formatDates';
+import { formatCompactDate, formatRelativeDate, formatTime } from '@/src/lib/dates/formatDates';
 import { addDaysToDate } from '@/src/lib/dates/dayIndex';
-import { getTimestampDate, getTimestampTime, toTimestamp } from '@/src/lib/dates/localDate';
+import {
+  getTimestampDate,
+  getTimestampTime,
+  toLocalMoment,
+  toTimestamp,
+} from '@/src/lib/dates/localDate';
 
 /** The length of `YYYY-MM-DDTHH:mm`. */
 const WALL_CLOCK_LENGTH = 16;
@@ -20,7 +20,7 @@ export function toWallClockDate(timestamp: string): Date {
 
 /** Returns the timestamp on `date` with the time of day of `timestamp`. */
 export function moveTimestampToDate(timestamp: string, date: string): string {
-  return toTimestamp(parseISO(`${date}T${getTimestampTime(timestamp)}`));
+  return toTimestamp(toLocalMoment(date, getTimestampTime(timestamp)));
 }
 
 /**
@@ -45,7 +45,7 @@ export function formatStartTime(timestamp: string, today: string): string {
 
 function formatDay(date: string, today: string): string {
   if (date === today || date === addDaysToDate(today, -1)) return formatRelativeDate(date, today);
-  return date.slice(0, 4) === today.slice(0, 4) ? formatShortDate(date) : formatFullDate(date);
+  return formatCompactDate(date, today);
 }
 
 function getUtcOffset(timestamp: string): string {

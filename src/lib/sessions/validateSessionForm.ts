@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { CONDITIONS } from '@/src/constants/content';
+import { MS_PER_MINUTE } from '@/src/constants/time';
 import { collectFieldErrors } from '@/src/lib/forms/collectFieldErrors';
 import { validateProductForm, type ProductFormErrors } from '@/src/lib/products/productForm';
 import { formatInteger } from '@/src/lib/text/formatNumbers';
@@ -12,7 +13,7 @@ import {
 } from '@/src/types/session';
 import type { SessionForm } from '@/src/types/sessionDraft';
 
-const MAX_FUTURE_MS = 5 * 60_000;
+const MAX_FUTURE_MS = 5 * MS_PER_MINUTE;
 
 /** The fields that can have an error, from the top of the editor to the bottom. */
 export const VALIDATED_FIELDS = [

@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
+import { formatMonth } from '@/src/lib/dates/formatDates';
 import type { StoreName } from '@/src/types/journal';
 
 const MAX_LISTED_KEY_COUNT = 3;
@@ -22,8 +22,8 @@ const STORE_LABELS: Record<StoreName, string> = {
 function describeKey(key: string): string {
   const [storeName, month = ''] = key.split('/');
   const label = STORE_LABELS[storeName as StoreName] ?? 'other data';
-  const monthStart = parseISO(month);
-  return isValid(monthStart) ? `${label} from ${format(monthStart, 'MMMM yyyy')}` : label;
+
+  return isValid(parseISO(month)) ? `${label} from ${formatMonth(month)}` : label;
 }
 
 /** Returns the user-facing message for the storage `keys` that were moved to quarantine. */

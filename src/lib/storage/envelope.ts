@@ -1,4 +1,4 @@
-export const CURRENT_FORMAT_VERSION = 1;
+const CURRENT_FORMAT_VERSION = 1;
 
 /** Half of the 2 MB above which Android stores a value that it can never read back. */
 const MAX_VALUE_BYTE_COUNT = 1_000_000;

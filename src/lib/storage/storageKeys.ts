@@ -1,3 +1,4 @@
+import { getDateMonth } from '@/src/lib/dates/localDate';
 import type { CheckIn } from '@/src/types/checkIn';
 import type { RecordFields } from '@/src/types/common';
 
@@ -7,19 +8,19 @@ export const QUARANTINE_KEY_PREFIX = 'quarantine/';
 // The month comes from a field that never changes, so an edit never moves a record between keys.
 
 export function getCheckInKey({ date }: Pick<CheckIn, 'date'>): string {
-  return `checkIns/${date.slice(0, 7)}`;
+  return `checkIns/${getDateMonth(date)}`;
 }
 
 export function getProductKey({ createdAt }: RecordFields): string {
-  return `products/${createdAt.slice(0, 7)}`;
+  return `products/${getDateMonth(createdAt)}`;
 }
 
 export function getSessionKey({ createdAt }: RecordFields): string {
-  return `sessions/${createdAt.slice(0, 7)}`;
+  return `sessions/${getDateMonth(createdAt)}`;
 }
 
 export function getCopingRunKey({ createdAt }: RecordFields): string {
-  return `copingRuns/${createdAt.slice(0, 7)}`;
+  return `copingRuns/${getDateMonth(createdAt)}`;
 }
 
 /** Returns the part of `key` before the first slash: `sessions` for `sessions/2027-01`. */

@@ -1,7 +1,7 @@
 import { CONDITIONS, PRIORITY_SIDE_EFFECT_IDS } from '@/src/constants/content';
 import { METHOD_LABELS } from '@/src/constants/labels';
+import { countIds, type IdCount } from '@/src/lib/collections/countIds';
 import type { ConditionCount } from '@/src/lib/insights/countConditions';
-import { countIds, type IdCount } from '@/src/lib/insights/countIds';
 import { selectSessions } from '@/src/lib/insights/selectRecords';
 import { getProductName } from '@/src/lib/products/formatProduct';
 import type { Product } from '@/src/types/product';

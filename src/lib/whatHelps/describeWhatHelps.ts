@@ -1,5 +1,5 @@
+import type { IdCount } from '@/src/lib/collections/countIds';
 import { getEffectLabel } from '@/src/lib/content/contentLabels';
-import type { IdCount } from '@/src/lib/insights/countIds';
 import { formatProductPotency } from '@/src/lib/products/formatProduct';
 import { formatCount, formatInteger } from '@/src/lib/text/formatNumbers';
 import { joinDetails } from '@/src/lib/text/joinDetails';

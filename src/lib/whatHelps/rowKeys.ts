@@ -9,7 +9,7 @@ export type WhatHelpsQuery = { conditionId: string; range: DateRange; grouping: 
 const NO_PRODUCT_KEY = 'none';
 
 /** Batches of one name share a key, ignoring case and spaces. Unnamed products never do. */
-function getProductKey({ id, strain }: Product): string {
+function getProductRowKey({ id, strain }: Product): string {
   const normalizedName = strain.toLowerCase().replace(/\s/g, '');
   return normalizedName === '' ? `id/${id}` : `name/${normalizedName}`;
 }
@@ -21,7 +21,7 @@ export function createRowKeyGetter(
 ): (session: Session) => string {
   if (grouping === 'method') return ({ method }) => method;
   const keyByProductId = new Map<string | null, string>(
-    products.map((product) => [product.id, getProductKey(product)]),
+    products.map((product) => [product.id, getProductRowKey(product)]),
   );
   return ({ productId }) => keyByProductId.get(productId) ?? NO_PRODUCT_KEY;
 }

@@ -1,4 +1,4 @@
-import { createIdCounter, type IdCounter } from '@/src/lib/insights/countIds';
+import { createIdCounter, type IdCounter } from '@/src/lib/collections/countIds';
 import type { Session } from '@/src/types/session';
 
 /** The rating "A lot". */

@@ -7,14 +7,11 @@ import { OtherChannelsSections } from '@/src/components/crisisHelp/OtherChannels
 import { PersonalSupportSection } from '@/src/components/crisisHelp/PersonalSupportSection';
 import { CardEditView } from '@/src/components/emergencyCard/CardEditView';
 import { SubScreen } from '@/src/components/ui/SubScreen';
-import { useSubViewBack } from '@/src/hooks/useSubViewBack';
 
 const CONTACT_FIELD_NAMES = ['contactName', 'contactPhone'] as const;
 
 export function CrisisHelpScreen(): ReactElement {
   const [isEditingContact, setIsEditingContact] = useState(false);
-  const closeEditor = (): void => setIsEditingContact(false);
-  useSubViewBack(isEditingContact, closeEditor);
 
   if (isEditingContact) {
     return (
@@ -22,7 +19,7 @@ export function CrisisHelpScreen(): ReactElement {
         title="Your contact"
         description="Saved as you type. This person also appears on your emergency card."
         fieldNames={CONTACT_FIELD_NAMES}
-        onClose={closeEditor}
+        onClose={() => setIsEditingContact(false)}
       />
     );
   }

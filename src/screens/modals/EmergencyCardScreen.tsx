@@ -3,22 +3,19 @@ import { useState, type ReactElement } from 'react';
 import { CardEditView } from '@/src/components/emergencyCard/CardEditView';
 import { CardEmptyView } from '@/src/components/emergencyCard/CardEmptyView';
 import { CardShareView } from '@/src/components/emergencyCard/CardShareView';
-import { useSubViewBack } from '@/src/hooks/useSubViewBack';
 import { getCardContent } from '@/src/lib/emergencyCard/getCardContent';
 import { useEmergencyCard } from '@/src/stores/emergencyCardStore';
 
 export function EmergencyCardScreen(): ReactElement {
   const content = getCardContent(useEmergencyCard());
   const [isEditing, setIsEditing] = useState(false);
-  const closeEditor = (): void => setIsEditing(false);
-  useSubViewBack(isEditing, closeEditor);
 
   if (isEditing) {
     return (
       <CardEditView
         title="Edit card"
         description="Every field is optional and is saved as you type. Empty ones stay off the card."
-        onClose={closeEditor}
+        onClose={() => setIsEditing(false)}
       />
     );
   }

@@ -5,7 +5,7 @@ import { MonthCalendar } from '@/src/components/history/MonthCalendar';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { StackScreen } from '@/src/components/ui/StackScreen';
 import { useMonthEntries } from '@/src/hooks/useMonthEntries';
-import { getDateMonth } from '@/src/lib/history/calendarMonth';
+import { getDateMonth } from '@/src/lib/dates/localDate';
 import { EMPTY_DAY } from '@/src/lib/history/groupEntriesByDate';
 import { useToday } from '@/src/stores/clockStore';
 

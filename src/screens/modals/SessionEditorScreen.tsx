@@ -1,9 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { DraftPrompt } from '@/src/components/sessions/DraftPrompt';
 import { SessionEditor } from '@/src/components/sessions/SessionEditor';
-import { TouchShield } from '@/src/components/ui/TouchShield';
 import type { SessionSource } from '@/src/lib/sessions/sessionForm';
 import type { ScreenProps } from '@/src/navigation/routes';
 import {
@@ -25,34 +23,26 @@ function EditorFlow({ source }: { source: SessionSource }): ReactElement {
   const title = source.sessionId ? 'Edit session' : 'New session';
   const draft = useSessionDraft(getDraftId(source.sessionId));
   const isScanHandoff = useScanHandoffStore((state) => state.isPending);
-  const [step, setStep] = useState<'prompt' | 'answered' | 'editor'>(
-    draft && !isScanHandoff ? 'prompt' : 'editor',
-  );
+  const [isPrompting, setIsPrompting] = useState(draft !== undefined && !isScanHandoff);
 
   useEffect(() => useScanHandoffStore.setState({ isPending: false }), []);
 
-  if (step === 'prompt' && draft) {
+  if (isPrompting && draft) {
     return (
       <DraftPrompt
         title={title}
         draft={draft}
         onResume={() => {
           syncDraftRating(draft);
-          setStep('answered');
+          setIsPrompting(false);
         }}
         onDiscard={() => {
           discardSessionDraft(draft.id);
-          setStep('answered');
+          setIsPrompting(false);
         }}
       />
     );
   }
 
-  return (
-    <View className="flex-1">
-      <SessionEditor title={title} source={source} />
-      {/* "Save session" appears under the finger that answered the prompt. */}
-      {step === 'answered' && <TouchShield />}
-    </View>
-  );
+  return <SessionEditor title={title} source={source} />;
 }

@@ -7,7 +7,6 @@ import { BreakIntroView } from '@/src/components/breaks/BreakIntroView';
 import { BreakOptionsView } from '@/src/components/breaks/BreakOptionsView';
 import { BreakSetupView } from '@/src/components/breaks/BreakSetupView';
 import { PastBreakView } from '@/src/components/breaks/PastBreakView';
-import { useSubViewBack } from '@/src/hooks/useSubViewBack';
 import { listPastBreaks } from '@/src/lib/breaks/breakHistory';
 import { useActiveBreak, useBreaks } from '@/src/stores/breakStore';
 
@@ -22,15 +21,11 @@ type BreakView = {
 export function ToleranceBreakScreen(): ReactElement {
   const activeBreak = useActiveBreak();
   const pastBreaks = listPastBreaks(useBreaks());
-  const hasPastBreaks = pastBreaks.length > 0;
   const [view, setView] = useState<BreakView>({ name: 'overview' });
   const selectedBreak = pastBreaks.find(({ id }) => id === view.breakId);
 
   const showOverview = (): void => setView({ name: 'overview' });
   const showHistory = (): void => setView({ name: 'history' });
-  // Deleting the only past break leaves the `history` view with nothing to show.
-  const isOverview = view.name === 'overview' || (view.name === 'history' && !hasPastBreaks);
-  useSubViewBack(!isOverview, view.name === 'pastBreak' ? showHistory : showOverview);
 
   if (view.name === 'setup' && !activeBreak) return <BreakSetupView onClose={showOverview} />;
 
@@ -54,7 +49,7 @@ export function ToleranceBreakScreen(): ReactElement {
     );
   }
 
-  if (view.name === 'history' && hasPastBreaks) {
+  if (view.name === 'history' && pastBreaks.length > 0) {
     return (
       <BreakHistoryView
         pastBreaks={pastBreaks}

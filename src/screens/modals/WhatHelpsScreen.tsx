@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RangeSelector } from '@/src/components/insights/RangeSelector';
 import { Button } from '@/src/components/ui/Button';
+import { ConditionSelector } from '@/src/components/ui/ConditionSelector';
 import { EmptyState } from '@/src/components/ui/EmptyState';
+import { ListScreen } from '@/src/components/ui/ListScreen';
+import { RangeSelector } from '@/src/components/ui/RangeSelector';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { StackScreen } from '@/src/components/ui/StackScreen';
 import { Text } from '@/src/components/ui/Text';
-import { ConditionSelector } from '@/src/components/whatHelps/ConditionSelector';
-import { ListScreen } from '@/src/components/whatHelps/ListScreen';
 import { WhatHelpsCard } from '@/src/components/whatHelps/WhatHelpsCard';
 import { CORRELATION_NOTE } from '@/src/constants/labels';
 import { useRangeRecords } from '@/src/hooks/useRangeRecords';
@@ -70,6 +70,7 @@ export function WhatHelpsScreen({ navigation, route }: ScreenProps<'WhatHelps'>)
       header={
         <>
           <ConditionSelector
+            label="Condition"
             conditionIds={conditionIds}
             value={conditionId}
             onChange={setChosenConditionId}

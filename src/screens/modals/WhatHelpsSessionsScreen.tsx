@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
+import { ListScreen } from '@/src/components/ui/ListScreen';
 import { StackScreen } from '@/src/components/ui/StackScreen';
 import { Text } from '@/src/components/ui/Text';
 import { DayListItem } from '@/src/components/whatHelps/DayListItem';
-import { ListScreen } from '@/src/components/whatHelps/ListScreen';
 import { WhatHelpsCard } from '@/src/components/whatHelps/WhatHelpsCard';
 import { useValueWhileFocused } from '@/src/hooks/useValueWhileFocused';
 import { groupBy } from '@/src/lib/collections/groupBy';
 import { getConditionName } from '@/src/lib/content/contentLabels';
+import { formatDateRange } from '@/src/lib/dates/formatDates';
 import { getTimestampDate } from '@/src/lib/dates/localDate';
-import { formatDateRange } from '@/src/lib/reports/reportRange';
 import { listSessionItems } from '@/src/lib/sessions/listSessionItems';
 import { computeWhatHelps } from '@/src/lib/whatHelps/computeWhatHelps';
 import { selectRowSessions } from '@/src/lib/whatHelps/rowKeys';

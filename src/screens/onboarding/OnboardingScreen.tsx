@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { CrisisLineStep } from '@/src/components/onboarding/CrisisLineStep';
 import { EmergencyCardStep } from '@/src/components/onboarding/EmergencyCardStep';
 import { OnboardingHeader } from '@/src/components/onboarding/OnboardingHeader';
-import { OnboardingStepLayout } from '@/src/components/onboarding/OnboardingStepLayout';
 import { ReminderStep } from '@/src/components/onboarding/ReminderStep';
 import { WelcomeStep } from '@/src/components/onboarding/WelcomeStep';
 import { Button } from '@/src/components/ui/Button';
+import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { updateSettings } from '@/src/stores/settingsStore';
@@ -32,7 +32,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   useAndroidBack(goBack, !isFirstStep);
 
   return (
-    <OnboardingStepLayout
+    <ScreenLayout
       key={stepIndex}
       header={<OnboardingHeader stepIndex={stepIndex} stepCount={STEPS.length} onBack={goBack} />}
       footer={
@@ -50,6 +50,6 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       }
     >
       <Step />
-    </OnboardingStepLayout>
+    </ScreenLayout>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { CrisisHelpRow } from '@/src/components/coping/CrisisHelpRow';
 import { ToolCardGrid } from '@/src/components/coping/ToolCardGrid';
 import { ToolRow } from '@/src/components/coping/ToolRow';
+import { CrisisHelpRow } from '@/src/components/crisisHelp/CrisisHelpRow';
 import { EmergencyCardRow } from '@/src/components/emergencyCard/EmergencyCardRow';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 
 import { InsightCards } from '@/src/components/insights/InsightCards';
-import { RangeSelector } from '@/src/components/insights/RangeSelector';
 import { IconButton } from '@/src/components/ui/IconButton';
+import { RangeSelector } from '@/src/components/ui/RangeSelector';
 import { TabScreen } from '@/src/components/ui/TabScreen';
 import type { RangePreset } from '@/src/lib/insights/rangePresets';
 

@@ -90,5 +90,7 @@ function hasId(record: Partial<RecordFields> | null): boolean {
 }
 
 function hasSameItems<Item>(items: Item[], otherItems: Item[] | undefined): boolean {
-  return items.length === otherItems?.length && items.every((item, i) => item === otherItems[i]);
+  return (
+    items.length === otherItems?.length && items.every((item, index) => item === otherItems[index])
+  );
 }

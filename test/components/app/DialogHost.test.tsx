@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_WINDOW_MS } from '@/src/hooks/useDoubleTapGuard';
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/constants/time';
 import { showDialog } from '@/src/stores/dialogStore';
 import { getButton } from '@/test/support/queries';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
@@ -13,7 +13,7 @@ test('a dialog that replaces another ignores the second tap of a double tap', as
   await advanceTime(DOUBLE_TAP_WINDOW_MS);
 
   act(() => void showDialog({ title: 'Second', actions: ACTIONS }));
-  await user.press(getButton('Confirm'));
+  await user.pressWithoutWaiting(getButton('Confirm'));
 
   expect(screen.getByText('Second')).toBeOnTheScreen();
 });

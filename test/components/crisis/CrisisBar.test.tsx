@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getButton, pressDialogButton } from '@/test/support/queries';
+import { getButton } from '@/test/support/queries';
 import { renderApp } from '@/test/support/renderApp';
 
 const CHAT_URL = 'https://www.veteranscrisisline.net/get-help-now/chat/';
@@ -50,7 +50,7 @@ test('Try again repeats the call', async () => {
   const { user, services } = await renderApp({ fakeOptions: { crisis: 'unavailable' } });
   await user.press(getButton(/^Call the/));
 
-  await pressDialogButton(user, 'Try again');
+  await user.press(getButton('Try again'));
 
   expect(services.crisisLinks.requestedUrls).toEqual(['tel:988', 'tel:988']);
 });

@@ -210,14 +210,20 @@ test('unreadable settings put the recovery screen behind the lock', async () => 
 });
 
 describe('the App lock switch', () => {
-  test('protects the app switcher at once, and locks the next launch', async () => {
-    const { user, services, restartApp } = await renderApp({ path: '/settings' });
+  test('protects the app switcher at once', async () => {
+    const { user, services } = await renderApp({ path: '/settings' });
 
     await user.press(getLockSwitch());
     expect(getLockSwitch()).toBeChecked();
     expect(services.authentication.isAppSwitcherProtected).toBe(true);
+  });
 
+  test('locks the next launch', async () => {
+    const { user, restartApp } = await renderApp({ path: '/settings' });
+
+    await user.press(getLockSwitch());
     await restartApp();
+
     expect(getButton('Unlock')).toBeOnTheScreen();
   });
 

@@ -6,7 +6,7 @@ import { PALETTES } from '@/src/constants/theme';
 import * as timelineModule from '@/src/lib/coping/timeline';
 import { copingRunStore } from '@/src/stores/copingRunStore';
 import { openPlayer } from '@/src/stores/playerStore';
-import { getButton, pressDialogButton, queryButton } from '@/test/support/queries';
+import { getButton, getHeading, getRadio, queryButton } from '@/test/support/queries';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 
 // Reduced motion is on throughout: these tests also show that no tool depends on its animation.
@@ -38,10 +38,6 @@ function getSpokenTexts() {
   return jest.mocked(Speech.speak).mock.calls.map(([text]) => text);
 }
 
-function getHeading(name: string) {
-  return screen.getByRole('heading', { name });
-}
-
 async function renderFinishedBreathing() {
   const app = await renderApp({ path: '/breathe' });
   await advanceTime(120_000);
@@ -63,7 +59,7 @@ test.each([
 ])('%s (%s) plays to its end in the stated %i minutes', async (toolName, scriptName, minutes) => {
   const { user } = await renderApp({ path: '/coping' });
   await user.press(getButton(new RegExp(`^${toolName}.* ${minutes} min$`)));
-  if (scriptName) await pressDialogButton(user, new RegExp(`^${scriptName}`));
+  if (scriptName) await user.press(getButton(new RegExp(`^${scriptName}`)));
 
   for (let index = 0; index < minutes * 4 - 1; index++) await advanceTime(15_000);
   await advanceTime(14_000);
@@ -113,7 +109,7 @@ describe('guidance', () => {
   test('a double tap on Skip this area skips one whole area', async () => {
     const { user } = await renderApp({ path: '/coping' });
     await user.press(getButton(/^Muscle relaxation/));
-    await pressDialogButton(user, /^Tense and release/);
+    await user.press(getButton(/^Tense and release/));
     await advanceTime(50_000);
     expect(getHeading('Hands')).toBeOnTheScreen();
 
@@ -139,7 +135,7 @@ describe('guidance', () => {
     const { user } = await renderApp({ path: '/breathe' });
     expect(mockWakeLocks.size).toBe(1);
 
-    await pressDialogButton(user, 'Pause');
+    await user.press(getButton('Pause'));
 
     expect(mockWakeLocks.size).toBe(0);
   });
@@ -156,7 +152,7 @@ describe('speech', () => {
 
   test('is remembered after a restart', async () => {
     const { user, restartApp } = await renderApp({ path: '/breathe' });
-    await pressDialogButton(user, 'Turn spoken guidance on');
+    await user.press(getButton('Turn spoken guidance on'));
 
     await restartApp('/ground');
 
@@ -172,7 +168,7 @@ describe('speech', () => {
       });
       jest.mocked(Speech.stop).mockClear();
 
-      await pressDialogButton(user, label);
+      await user.press(getButton(label));
 
       expect(Speech.stop).toHaveBeenCalledTimes(1);
     },
@@ -219,7 +215,7 @@ describe('the last screen', () => {
     await advanceTime(30_000);
 
     await user.press(getButton('End'));
-    await pressDialogButton(user, 'Done');
+    await user.press(getButton('Done'));
 
     expect(queryButton('Done')).toBeNull();
     expect(copingRunStore.getData()).toMatchObject([{ completed: false, outcome: null }]);
@@ -230,7 +226,7 @@ describe('the last screen', () => {
     await advanceTime(30_000);
     await user.press(getButton('End'));
 
-    await pressDialogButton(user, 'Keep going');
+    await user.press(getButton('Keep going'));
 
     expect(screen.getByText('1:30 left')).toBeOnTheScreen();
   });
@@ -240,7 +236,7 @@ describe('the last screen', () => {
 
     await user.press(getButton('Keep going'));
     expect(screen.getByText('2:00 left')).toBeOnTheScreen();
-    await pressDialogButton(user, 'Close');
+    await user.press(getButton('Close'));
 
     expect(copingRunStore.getData()).toMatchObject([{ completed: true }]);
   });
@@ -256,7 +252,7 @@ describe('the last screen', () => {
   test.each(['Better', 'Same', 'Worse'])('%s is stored with the run', async (label) => {
     const { user, restartApp } = await renderFinishedBreathing();
 
-    await user.press(screen.getByRole('radio', { name: label }));
+    await user.press(getRadio(label));
     await restartApp();
 
     expect(copingRunStore.getData()).toMatchObject([
@@ -266,7 +262,7 @@ describe('the last screen', () => {
 
   test('Worse offers another tool', async () => {
     const { user } = await renderFinishedBreathing();
-    await user.press(screen.getByRole('radio', { name: 'Worse' }));
+    await user.press(getRadio('Worse'));
 
     await user.press(getButton('Try five senses'));
 
@@ -275,7 +271,7 @@ describe('the last screen', () => {
 
   test('Worse offers the crisis line', async () => {
     const { user, services } = await renderFinishedBreathing();
-    await user.press(screen.getByRole('radio', { name: 'Worse' }));
+    await user.press(getRadio('Worse'));
 
     await user.press(getButton('Call 9 8 8, then press 1'));
 

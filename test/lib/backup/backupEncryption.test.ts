@@ -103,7 +103,9 @@ test('reports each percent of progress once', async () => {
 
   await encryptBackup('{}', { ...options, onProgress }, { ...FAST_KDF_PARAMETERS, memoryKib: 512 });
 
-  expect(onProgress.mock.calls.flat()).toEqual(Array.from({ length: 101 }, (_, i) => i / 100));
+  expect(onProgress.mock.calls.flat()).toEqual(
+    Array.from({ length: 101 }, (_, index) => index / 100),
+  );
 });
 
 test('yields to a timer during key derivation, and stops when that timer aborts it', async () => {

@@ -1,7 +1,12 @@
 import { addDaysToDate } from '@/src/lib/dates/dayIndex';
 import { computeInsights } from '@/src/lib/insights/computeInsights';
 import type { CheckIn } from '@/src/types/checkIn';
-import { createCheckIn, createCheckInWithSeverity, createSession } from '@/test/support/factories';
+import {
+  createCheckIn,
+  createCheckInWithSeverity,
+  createSession,
+  createSessionOn,
+} from '@/test/support/factories';
 
 const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
 
@@ -14,10 +19,6 @@ function createDays(severities: (number | null)[], sleepQualities: (number | nul
           sleepQuality: sleepQualities[index] ?? null,
         }),
   );
-}
-
-function createSessionOn(date: string, overrides = {}) {
-  return createSession({ startedAt: `${date}T20:00:00-08:00`, ...overrides });
 }
 
 function getMovingAverages(checkIns: CheckIn[], range = JANUARY) {

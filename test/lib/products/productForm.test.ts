@@ -2,8 +2,8 @@ import {
   EMPTY_PRODUCT_VALUES,
   toProductForm,
   validateProductForm,
-  type ProductForm,
 } from '@/src/lib/products/productForm';
+import type { ProductForm } from '@/src/types/sessionDraft';
 
 function validateFields(fields: Partial<ProductForm>) {
   return validateProductForm({ ...toProductForm(EMPTY_PRODUCT_VALUES, true), ...fields });

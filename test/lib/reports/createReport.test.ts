@@ -8,6 +8,7 @@ import {
   createCopingRun,
   createProduct,
   createSession,
+  createSessionOn,
   NOW,
   TODAY,
 } from '@/test/support/factories';
@@ -31,9 +32,6 @@ function buildSampleReportWithout(...excludedIds) {
   const sectionIds = REPORT_SECTION_IDS.filter((id) => !excludedIds.includes(id));
   return buildReport(SAMPLE_JOURNAL, { rangePreset: '90', sectionIds });
 }
-
-const createSessionOn = (date, overrides = {}) =>
-  createSession({ startedAt: `${date}T20:00:00-08:00`, ...overrides });
 
 describe('statistics', () => {
   test('counts complete check-ins against the days of the range', () => {

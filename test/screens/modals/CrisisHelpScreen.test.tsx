@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { EMPTY_EMERGENCY_CARD } from '@/src/types/emergencyCard';
+import { pressButtons } from '@/test/support/gestures';
 import { getButton } from '@/test/support/queries';
-import { pressButtons, renderSubScreen } from '@/test/support/subScreens';
+import { renderApp } from '@/test/support/renderApp';
 
 function renderCrisisHelp(cardFields = {}, fakeOptions = {}) {
   const emergencyCard = { ...EMPTY_EMERGENCY_CARD, ...cardFields };
-  return renderSubScreen({ path: '/crisis', journal: { emergencyCard }, fakeOptions });
+  return renderApp({ path: '/crisis', journal: { emergencyCard }, fakeOptions });
 }
 
 test.each([
@@ -26,6 +27,15 @@ test.each([
   await user.press(getButton(name));
 
   expect(services.crisisLinks.requestedUrls).toEqual([expectedUrl]);
+});
+
+test.each([/^Text 8 3 8/, /^Chat online/])('a double tap on %s opens it once', async (name) => {
+  const { user, services } = await renderCrisisHelp();
+
+  await user.press(getButton(name));
+  await user.pressWithoutWaiting(getButton(name));
+
+  expect(services.crisisLinks.requestedUrls).toHaveLength(1);
 });
 
 test('says that nobody monitors the journal', async () => {

@@ -2,19 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { checkInStore } from '@/src/stores/checkInStore';
 import { sessionStore } from '@/src/stores/sessionStore';
-import {
-  completeCheckIn,
-  getRadio,
-  pressStepButton,
-  rateClusters,
-} from '@/test/support/checkInFlow';
+import { completeCheckIn, pressStepButton, rateClusters } from '@/test/support/checkInFlow';
 import {
   createCheckIn,
   createCheckInWithSeverity,
   createCopingRun,
   createSession,
 } from '@/test/support/factories';
-import { getButton, pressDialogButton } from '@/test/support/queries';
+import { getButton, getRadio } from '@/test/support/queries';
 import { renderApp } from '@/test/support/renderApp';
 
 const DATE = '2027-01-05';
@@ -122,7 +117,7 @@ describe('the chosen day', () => {
     });
 
     await user.press(getButton('Delete check-in'));
-    await pressDialogButton(user, 'Delete');
+    await user.press(getButton('Delete'));
     await restartApp();
 
     expect(checkInStore.getData()).toHaveLength(0);
@@ -133,7 +128,7 @@ describe('the chosen day', () => {
     const { user } = await openDay({ checkIns: [createCheckIn({ date: DATE })] });
 
     await user.press(getButton('Delete check-in'));
-    await pressDialogButton(user, 'Cancel');
+    await user.press(getButton('Cancel'));
 
     expect(checkInStore.getData()).toHaveLength(1);
   });

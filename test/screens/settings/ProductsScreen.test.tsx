@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getJournal } from '@/src/stores/persistence/storeRegistry';
 import { createProduct, createSession } from '@/test/support/factories';
-import { getButton, pressDialogButton, queryButton } from '@/test/support/queries';
+import { getButton, getRadio, queryButton } from '@/test/support/queries';
 import { renderApp } from '@/test/support/renderApp';
 
 const PATH = '/settings/products';
@@ -40,7 +40,7 @@ test('asks before an unsaved correction is lost', async () => {
   await user.paste(screen.getByLabelText('Strain'), 'Harle-Tsu');
 
   await user.press(getButton('Back'));
-  await pressDialogButton(user, 'Keep editing');
+  await user.press(getButton('Keep editing'));
 
   expect(screen.getByLabelText('Strain')).toHaveDisplayValue('Harle-Tsu');
 });
@@ -52,7 +52,7 @@ test('moves an archived product to the archive', async () => {
   await user.press(getButton('Save product'));
 
   expect(screen.getByText('No products in use')).toBeOnTheScreen();
-  await user.press(screen.getByRole('radio', { name: 'Archived' }));
+  await user.press(getRadio('Archived'));
   expect(getButton(/^Harlequin/)).toBeOnTheScreen();
 });
 
@@ -61,7 +61,7 @@ test('does not archive a product when the changes are discarded', async () => {
   await user.press(screen.getByRole('switch', { name: /^Archived/ }));
 
   await user.press(getButton('Back'));
-  await pressDialogButton(user, 'Discard');
+  await user.press(getButton('Discard'));
 
   expect(getJournal().products).toEqual([PRODUCT]);
 });
@@ -83,7 +83,9 @@ test('shows potency in mg/g when that is the setting', async () => {
 });
 
 test('searches a long list by name', async () => {
-  const products = Array.from({ length: 20 }, (_, i) => createProduct({ strain: `Batch ${i}` }));
+  const products = Array.from({ length: 20 }, (_, index) =>
+    createProduct({ strain: `Batch ${index}` }),
+  );
   const { user } = await renderApp({ path: PATH, journal: { products } });
 
   await user.paste(screen.getByLabelText('Search by name'), ' batch 19');

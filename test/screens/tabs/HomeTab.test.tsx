@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { checkInStore } from '@/src/stores/checkInStore';
 import { sessionStore } from '@/src/stores/sessionStore';
-import { completeCheckIn, getRadio } from '@/test/support/checkInFlow';
+import { completeCheckIn } from '@/test/support/checkInFlow';
 import { createCheckIn, createProduct, createSession } from '@/test/support/factories';
-import { getButton, queryButton } from '@/test/support/queries';
+import { getButton, getRadio, queryButton } from '@/test/support/queries';
 import { advanceTime, renderApp, suspendAppUntil } from '@/test/support/renderApp';
 
 const YESTERDAY = '2027-01-09';

@@ -2,14 +2,11 @@ import * as fc from 'fast-check';
 
 import { createFakeStorage } from '@/dev/fakes/fakeStorage';
 import { checkInStore } from '@/src/stores/checkInStore';
-import {
-  closeJournal,
-  flushJournal,
-  openJournal,
-} from '@/src/stores/persistence/journalPersistence';
+import { flushJournal } from '@/src/stores/persistence/journalPersistence';
 import { productStore } from '@/src/stores/productStore';
 import { sessionStore } from '@/src/stores/sessionStore';
 import { useStorageStatusStore } from '@/src/stores/storageStatusStore';
+import { reopenJournal } from '@/test/support/reopenJournal';
 
 const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 200);
 const STORES = [checkInStore, productStore, sessionStore];
@@ -48,8 +45,7 @@ async function runSequence(steps) {
   let storage = createFakeStorage();
   let confirmed = new Map();
   let pending = new Map();
-  closeJournal();
-  await openJournal(storage);
+  await reopenJournal(storage);
 
   const isLoaded = () => useStorageStatusStore.getState().loadStatus === 'ready';
 
@@ -75,8 +71,7 @@ async function runSequence(steps) {
     storage = createFakeStorage(new Map(storage.values));
     storage.isReadFailing = (key) => failingKeyPattern?.test(key) ?? false;
     const hasReadFailure = [...storage.values.keys()].some(storage.isReadFailing);
-    closeJournal();
-    await openJournal(storage);
+    await reopenJournal(storage);
 
     expect(isLoaded()).toBe(!hasReadFailure);
     if (hasReadFailure) return;

@@ -17,6 +17,7 @@ import { useStorageStatusStore } from '@/src/stores/storageStatusStore';
 import { EMPTY_JOURNAL } from '@/src/types/journal';
 import { DEFAULT_SETTINGS } from '@/src/types/settings';
 import { createCopingRun, createSession, NOW, TODAY } from '@/test/support/factories';
+import { reopenJournal } from '@/test/support/reopenJournal';
 
 const DECEMBER_SESSION = createSession({ startedAt: '2026-12-05T20:00:00-08:00' });
 const JANUARY_SESSION = createSession({ startedAt: '2027-01-05T20:00:00-08:00' });
@@ -30,11 +31,6 @@ function createStorage(journal = {}) {
       ...journal,
     }),
   );
-}
-
-async function reopenJournal(storage) {
-  closeJournal();
-  await openJournal(storage);
 }
 
 const getStatus = () => useStorageStatusStore.getState();

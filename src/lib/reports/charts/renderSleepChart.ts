@@ -1,6 +1,7 @@
 import { scaleSqrt } from 'd3-scale';
 
 import { SLEEP_QUALITY_LABELS } from '@/src/constants/labels';
+import { listRatingOptions } from '@/src/lib/checkIns/listRatingOptions';
 import type { SleepPoint } from '@/src/lib/insights/computeSleep';
 import { renderMarkup, type Markup } from '@/src/lib/pdf/markup';
 
@@ -18,10 +19,7 @@ export function renderSleepChart(points: SleepPoint[], width: number, height: nu
   return renderSeverityFrame(frame, {
     description: 'Severity by sleep quality',
     xTitle: 'Sleep quality (a larger dot is more days)',
-    xTicks: Object.entries(SLEEP_QUALITY_LABELS).map(([value, label]) => ({
-      value: Number(value),
-      label,
-    })),
+    xTicks: listRatingOptions(SLEEP_QUALITY_LABELS),
     marks: points.map(
       ({ sleepQuality, severity, dayCount }) =>
         renderMarkup`<circle class="mark" cx="${frame.xScale(sleepQuality)}" cy="${frame.yScale(severity)}" r="${radiusScale(dayCount)}"/>`,

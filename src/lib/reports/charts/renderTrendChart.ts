@@ -1,10 +1,11 @@
 import { line } from 'd3-shape';
 
+import { DAYS_PER_WEEK } from '@/src/constants/time';
 import { countRangeDays, fromDayIndex, toDayIndex } from '@/src/lib/dates/dayIndex';
 import { getDateTickFormatter } from '@/src/lib/insights/chartAxes';
 import type { TrendPoint } from '@/src/lib/insights/computeTrend';
 import { downsampleTrend, type PlottedTrendPoint } from '@/src/lib/insights/downsampleTrend';
-import { DAYS_PER_WEEK, formatBucketMean } from '@/src/lib/insights/weekBuckets';
+import { formatBucketMean } from '@/src/lib/insights/weekBuckets';
 import { renderMarkup, type Markup } from '@/src/lib/pdf/markup';
 import { MAX_SEVERITY } from '@/src/types/checkIn';
 import type { DateRange } from '@/src/types/common';

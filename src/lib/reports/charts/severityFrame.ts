@@ -1,9 +1,10 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 
+import { listTicks } from '@/src/lib/insights/chartAxes';
 import { renderMarkup, type Markup, type MarkupValue } from '@/src/lib/pdf/markup';
 import { MAX_SEVERITY } from '@/src/types/checkIn';
 
-const SEVERITY_TICKS = [0, 4, 8, 12, 16];
+const SEVERITY_TICKS = listTicks(MAX_SEVERITY);
 const MARGIN = { top: 8, right: 20, bottom: 30, left: 34 };
 
 type Scale = ScaleLinear<number, number>;

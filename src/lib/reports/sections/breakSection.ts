@@ -5,11 +5,11 @@ import {
   type MeasureComparison,
 } from '@/src/lib/breaks/compareBreakPeriods';
 import { getBreakRange } from '@/src/lib/breaks/getBreakRange';
+import { formatDateRange } from '@/src/lib/dates/formatDates';
 import { formatMean } from '@/src/lib/insights/describeInsights';
 import type { Markup } from '@/src/lib/pdf/markup';
 import { renderCard, renderNote, renderParagraph, renderTable } from '@/src/lib/reports/elements';
 import type { ReportData } from '@/src/lib/reports/reportData';
-import { formatDateRange } from '@/src/lib/reports/reportRange';
 import type { ToleranceBreak } from '@/src/types/toleranceBreak';
 
 const TITLE = 'Tolerance breaks';

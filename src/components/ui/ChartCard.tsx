@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/src/components/ui/Badge';
-import { Card } from '@/src/components/ui/Card';
-import { Text } from '@/src/components/ui/Text';
 import { CORRELATION_NOTE } from '@/src/constants/labels';
 
+import { Badge } from './Badge';
+import { Card } from './Card';
 import { ChartLegendItem, type LegendItem } from './ChartLegendItem';
+import { Text } from './Text';
 
 type Props = {
   title: string;

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Chip } from '@/src/components/ui/Chip';
-import { ChipGroup } from '@/src/components/ui/ChipGroup';
 import { toggleItem } from '@/src/lib/collections/toggleItem';
+
+import { Chip } from './Chip';
+import { ChipGroup } from './ChipGroup';
 
 type Props = {
   label: string;
-  optionIds: string[];
-  getOptionLabel: (id: string) => string;
+  options: { id: string; label: string }[];
   selectedIds: string[];
   onChange: (selectedIds: string[]) => void;
   /** Shown after the options. */
@@ -16,21 +16,20 @@ type Props = {
 
 export function CheckboxChips({
   label,
-  optionIds,
-  getOptionLabel,
+  options,
   selectedIds,
   onChange,
   children,
 }: Props): ReactElement {
   return (
     <ChipGroup label={label}>
-      {optionIds.map((id) => (
+      {options.map((option) => (
         <Chip
-          key={id}
+          key={option.id}
           role="checkbox"
-          label={getOptionLabel(id)}
-          isSelected={selectedIds.includes(id)}
-          onPress={() => onChange(toggleItem(selectedIds, id))}
+          label={option.label}
+          isSelected={selectedIds.includes(option.id)}
+          onPress={() => onChange(toggleItem(selectedIds, option.id))}
         />
       ))}
       {children}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { IconName } from '@/src/components/ui/Icon';
-import { IconTile } from '@/src/components/ui/IconTile';
-import type { Tone } from '@/src/components/ui/tones';
 import type { Method } from '@/src/types/session';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import type { Tone } from './tones';
 
 const METHOD_TILES: Record<Method, { icon: IconName; tone: Tone }> = {
   'flower-smoke': { icon: 'flame', tone: 'caution' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/src/components/ui/Text';
+import { Text } from './Text';
 
 const MARKER_CLASSES = {
   ring: 'h-[8px] w-[8px] rounded-full border-[1.5px] border-chart',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/src/components/ui/Text';
+import { Text } from './Text';
 
 type Props = { label: string; valueLabel: string };
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { RANGE_PRESET_OPTIONS, type RangePreset } from '@/src/lib/insights/rangePresets';
+
+import { SegmentedControl } from './SegmentedControl';
 
 type Props = { value: RangePreset; onChange: (value: RangePreset) => void };
 

@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ContentColumn } from '@/src/components/ui/ContentColumn';
-import { IconButton } from '@/src/components/ui/IconButton';
-import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
+import { ContentColumn } from './ContentColumn';
+import { StackHeader } from './StackHeader';
 
 const INITIAL_ITEM_COUNT = 6;
 /** In viewport heights. */
@@ -29,17 +27,11 @@ export function ListScreen<Item>({
   footer,
   ...listProps
 }: Props<Item>): ReactElement {
-  const navigation = useNavigation();
   const { bottom: bottomInset } = useSafeAreaInsets();
 
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: bottomInset }}>
-      <ScreenHeader
-        title={title}
-        leading={
-          <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
-        }
-      />
+      <StackHeader title={title} />
       <FlatList
         {...listProps}
         data={items}
