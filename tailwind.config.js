@@ -44,8 +44,9 @@ module.exports = {
   },
   plugins: [
     // Tailwind's scale utilities declare CSS variables, which makes NativeWind remount the view.
+    // It compiles `scale()` to a `transform` prop with an object value, which crashes Android.
     plugin(({ addUtilities }) =>
-      addUtilities({ '.pressed': { transform: 'scale(0.97)', opacity: '0.85' } }),
+      addUtilities({ '.pressed': { transform: 'scaleX(0.97) scaleY(0.97)', opacity: '0.85' } }),
     ),
   ],
 };
