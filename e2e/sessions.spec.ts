@@ -4,6 +4,8 @@ import { openApp } from './support/openApp';
 
 /** A mouse drag does not move a swipe row, so this sends touch events. */
 async function swipeLeft(page: Page, row: Locator) {
+  // Raw touch events do not wait until the row accepts touches, and `hover` does.
+  await row.hover();
   const y = ((await row.boundingBox())?.y ?? 0) + 20;
   const client = await page.context().newCDPSession(page);
   for (let x = 280; x >= 120; x -= 20) {

@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 import { checkInStore } from '@/src/stores/checkInStore';
 import {
   completeCheckIn,
-  pressStepButton,
   rateClusters,
   selectAnswer,
   waitForStep,
@@ -25,20 +24,20 @@ const TRIGGERS_STEP = 6;
 
 async function startCheckIn(options = {}) {
   const app = await renderApp(options);
-  await pressStepButton(app.user, 'Start check-in');
+  await app.user.press(getButton('Start check-in'));
   return app;
 }
 
 async function resumeDraft(overrides, journal = {}) {
   const checkIns = [createCheckIn({ status: 'draft', ...overrides })];
   const app = await renderApp({ journal: { checkIns, ...journal } });
-  await pressStepButton(app.user, 'Resume check-in');
+  await app.user.press(getButton('Resume check-in'));
   return app;
 }
 
 async function editCheckIn(overrides = {}) {
   const app = await renderApp({ journal: { checkIns: [createCheckIn(overrides)] } });
-  await pressStepButton(app.user, 'Edit check-in');
+  await app.user.press(getButton('Edit check-in'));
   return app;
 }
 
@@ -52,12 +51,12 @@ describe('drafts', () => {
     await rateClusters(user, [2, 1]);
 
     await restartApp();
-    await pressStepButton(user, 'Resume check-in');
+    await user.press(getButton('Resume check-in'));
 
     expectStep(3);
-    await pressStepButton(user, 'Back');
+    await user.press(getButton('Back'));
     expect(getRadio(/^A little/)).toBeChecked();
-    await pressStepButton(user, 'Back');
+    await user.press(getButton('Back'));
     expect(getRadio(/^Moderately/)).toBeChecked();
   });
 
@@ -66,7 +65,7 @@ describe('drafts', () => {
     await user.press(getRadio(/^Moderately/));
 
     await restartApp();
-    await pressStepButton(user, 'Resume check-in');
+    await user.press(getButton('Resume check-in'));
 
     expectStep(2);
   });
@@ -76,7 +75,7 @@ describe('drafts', () => {
     await user.type(screen.getByLabelText(/^In your own words/), 'Fireworks');
 
     await restartApp();
-    await pressStepButton(user, 'Resume check-in');
+    await user.press(getButton('Resume check-in'));
 
     expect(screen.getByLabelText(/^In your own words/)).toHaveDisplayValue('Fireworks');
   });
@@ -103,14 +102,14 @@ describe('steps', () => {
     const { user } = await renderApp();
     const pressSpy = jest.spyOn(user, 'press');
 
-    await pressStepButton(user, 'Start check-in');
+    await user.press(getButton('Start check-in'));
     await rateClusters(user, [2, 1, 3, 0]);
     await selectAnswer(user, 'Low');
     await user.press(getRadio('5 hours'));
     await user.press(getRadio('Poor'));
-    await pressStepButton(user, 'Next');
+    await user.press(getButton('Next'));
     await user.press(screen.getByRole('checkbox', { name: 'Crowds' }));
-    await pressStepButton(user, 'Next');
+    await user.press(getButton('Next'));
     await user.press(getButton('Finish'));
 
     expect(pressSpy).toHaveBeenCalledTimes(12);
@@ -171,7 +170,7 @@ describe('steps', () => {
   test('Next on an unrated cluster asks for an answer', async () => {
     const { user } = await startCheckIn();
 
-    await pressStepButton(user, 'Next');
+    await user.press(getButton('Next'));
 
     expect(screen.getByText('Pick the closest answer to go on.')).toBeOnTheScreen();
     expectStep(1);
@@ -181,7 +180,7 @@ describe('steps', () => {
     const { user } = await startCheckIn();
     await rateClusters(user, [0, 0, 0, 0]);
 
-    for (const name of ['Next', 'Next', 'Next', 'Finish']) await pressStepButton(user, name);
+    for (const name of ['Next', 'Next', 'Next', 'Finish']) await user.press(getButton(name));
 
     expect(checkInStore.getData()).toMatchObject([
       { status: 'complete', mood: null, sleepHours: null, sleepQuality: null },
@@ -255,7 +254,7 @@ describe('editing', () => {
   test('a row of Review opens its step, and the answer leads back to Review', async () => {
     const { user } = await editCheckIn();
 
-    await pressStepButton(user, 'Avoidance, A little');
+    await user.press(getButton('Avoidance, A little'));
     await rateClusters(user, [4]);
 
     expect(getButton('Avoidance, Extremely')).toBeOnTheScreen();
@@ -263,7 +262,7 @@ describe('editing', () => {
 
   test('a complete check-in stays complete when an edit is interrupted', async () => {
     const { user, restartApp } = await editCheckIn();
-    await pressStepButton(user, /^Sleep,/);
+    await user.press(getButton(/^Sleep,/));
     await user.press(getRadio('4 hours'));
 
     await restartApp();
@@ -277,7 +276,7 @@ describe('editing', () => {
 
     await openLink('/check-in');
     await waitForStep();
-    await pressStepButton(user, /^Intrusion,/);
+    await user.press(getButton(/^Intrusion,/));
     await rateClusters(user, [3]);
 
     expect(checkInStore.getData()).toMatchObject([{ date: TODAY, intrusion: 3 }]);

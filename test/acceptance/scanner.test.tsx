@@ -1,37 +1,31 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FAKE_OCR_DURATION_MS } from '@/dev/fakes/fakeOcr';
-import { DOUBLE_TAP_WINDOW_MS } from '@/src/constants/time';
 import { getJournal } from '@/src/stores/persistence/storeRegistry';
 import { createProduct } from '@/test/support/factories';
 import { createLines } from '@/test/support/labelLines';
-import { getButton, pressDialogButton, queryButton } from '@/test/support/queries';
+import { getButton, getRadio, queryButton } from '@/test/support/queries';
 import { advanceTime, renderApp } from '@/test/support/renderApp';
 
 const EDITOR_PATH = '/sessions/new';
 
-async function renderScanner(fakeOptions = {}) {
-  const app = await renderApp({ path: '/scanner', fakeOptions });
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
-  return app;
+function renderScanner(fakeOptions = {}) {
+  return renderApp({ path: '/scanner', fakeOptions });
 }
 
 async function scanWith(user, buttonName = 'Take a photo') {
   await user.press(getButton(buttonName));
   await advanceTime(FAKE_OCR_DURATION_MS);
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
 }
 
 async function scanFromEditor(user) {
   await user.press(getButton('Scan label'));
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
   await scanWith(user);
 }
 
 async function completeAndSave(user) {
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
   await user.press(screen.getByRole('checkbox', { name: 'Anxiety' }));
-  await user.press(screen.getByRole('radio', { name: 'A lot' }));
+  await user.press(getRadio('A lot'));
   await user.press(getButton('Save session'));
 }
 
@@ -67,7 +61,7 @@ describe('the review', () => {
     const { user } = await renderScanner({ label: 'edible' });
     await scanWith(user);
 
-    await user.press(screen.getByRole('radio', { name: 'Use Blackberry Gummies as the name' }));
+    await user.press(getRadio('Use Blackberry Gummies as the name'));
 
     expect(screen.getByLabelText('Strain')).toHaveDisplayValue('Blackberry Gummies');
   });
@@ -89,7 +83,7 @@ describe('the review', () => {
     await user.paste(screen.getByLabelText('THC'), '19');
 
     await user.press(getButton(buttonName));
-    await pressDialogButton(user, 'Keep editing');
+    await user.press(getButton('Keep editing'));
 
     expect(screen.getByLabelText('THC')).toHaveDisplayValue('19');
   });
@@ -137,6 +131,16 @@ describe('confirming', () => {
     });
 
     expect(getButton('Save session')).toBeOnTheScreen();
+  });
+
+  test('with a double tap does not press Save session beneath', async () => {
+    const { user } = await renderApp({ path: EDITOR_PATH });
+    await scanFromEditor(user);
+
+    await user.press(getButton('Confirm'));
+    await user.pressWithoutWaiting(getButton('Save session'));
+
+    expect(screen.queryByText('Choose at least one')).not.toBeOnTheScreen();
   });
 
   test('after the scanner link opens a new session', async () => {
@@ -202,7 +206,7 @@ test('text without product details can still supply a name', async () => {
 
   await user.press(getButton('Use the text found'));
 
-  expect(screen.getByRole('radio', { name: 'Use CORNER GROCERY as the name' })).toBeOnTheScreen();
+  expect(getRadio('Use CORNER GROCERY as the name')).toBeOnTheScreen();
 });
 
 test('closing the scanner while it reads leaves no copy of the photo', async () => {
@@ -210,7 +214,7 @@ test('closing the scanner while it reads leaves no copy of the photo', async () 
   await user.press(getButton('Take a photo'));
   expect(services.photos.cachedUris).toHaveLength(2);
 
-  await pressDialogButton(user, 'Close');
+  await user.press(getButton('Close'));
   await advanceTime(FAKE_OCR_DURATION_MS);
 
   expect(queryButton('Confirm')).toBeNull();

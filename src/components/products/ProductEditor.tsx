@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
@@ -8,10 +8,10 @@ import { Notice } from '@/src/components/ui/Notice';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { StackScreen } from '@/src/components/ui/StackScreen';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
+import { useProductForm } from '@/src/hooks/useProductForm';
 import { useScrollToField } from '@/src/hooks/useScrollToField';
-import { PRODUCT_FIELDS, toProductForm, validateProductForm } from '@/src/lib/products/productForm';
+import { toProductForm } from '@/src/lib/products/productForm';
 import { formatCount } from '@/src/lib/text/formatNumbers';
-import { confirmDestructiveAction } from '@/src/stores/dialogStore';
 import { updateProduct } from '@/src/stores/productStore';
 import { useSessions } from '@/src/stores/sessionStore';
 import { useSetting } from '@/src/stores/settingsStore';
@@ -23,44 +23,25 @@ import { ProductFields } from './ProductFields';
 /** Corrects or archives `product` in place. */
 export function ProductEditor({ product }: { product: Product }): ReactElement {
   const navigation = useNavigation();
-  const savedForm = toProductForm(product, useSetting('unitsPct'));
+  const unitsPct = useSetting('unitsPct');
   const sessionCount = useSessions().filter(({ productId }) => productId === product.id).length;
   const { scrollRef, contentRef, registerField, scrollToField } = useScrollToField<'potency'>();
-  const [form, setForm] = useState(savedForm);
   const [isArchived, setIsArchived] = useState(product.archived);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const isSavedRef = useRef(false);
-  const result = validateProductForm(form);
-  const hasChanges =
-    isArchived !== product.archived ||
-    PRODUCT_FIELDS.some((field) => form[field] !== savedForm[field]);
 
-  async function confirmLeaving(): Promise<boolean> {
-    if (isSavedRef.current) return true;
-    return confirmDestructiveAction({
+  const { form, setForm, errors, submitForm } = useProductForm({
+    initialForm: toProductForm(product, unitsPct),
+    hasOtherChanges: isArchived !== product.archived,
+    discardPrompt: {
       title: 'Discard your changes?',
       message: 'Your changes to this product haven’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    });
-  }
-
-  usePreventRemove(hasChanges, ({ data }) => {
-    void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    },
+    onInvalid: () => scrollToField('potency'),
+    onSubmit(values) {
+      updateProduct(product, { ...values, archived: isArchived });
+      showToast(isArchived && !product.archived ? 'Product archived' : 'Product saved');
+      navigation.goBack();
+    },
   });
-
-  function submitForm(): void {
-    if (isSavedRef.current) return;
-    if (!result.isValid) {
-      setHasSubmitted(true);
-      scrollToField('potency');
-      return;
-    }
-    isSavedRef.current = true;
-    updateProduct(product, { ...result.values, archived: isArchived });
-    showToast(isArchived && !product.archived ? 'Product archived' : 'Product saved');
-    navigation.goBack();
-  }
 
   return (
     <StackScreen
@@ -77,7 +58,7 @@ export function ProductEditor({ product }: { product: Product }): ReactElement {
         <Card>
           <ProductFields
             form={form}
-            errors={hasSubmitted && !result.isValid ? result.errors : undefined}
+            errors={errors}
             potencyFields="both"
             potencyRef={registerField('potency')}
             onChange={setForm}

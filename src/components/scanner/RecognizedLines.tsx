@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Chip } from '@/src/components/ui/Chip';
+import { ChipGroup } from '@/src/components/ui/ChipGroup';
 import { Section } from '@/src/components/ui/Section';
 
 type Props = { texts: string[]; selectedText: string; onSelect: (text: string) => void };
@@ -9,7 +9,7 @@ type Props = { texts: string[]; selectedText: string; onSelect: (text: string) =
 export function RecognizedLines({ texts, selectedText, onSelect }: Props): ReactElement {
   return (
     <Section title="Text on the label" description="Tap a line to use it as the name.">
-      <View role="radiogroup" aria-label="Text on the label" className="flex-row flex-wrap gap-2">
+      <ChipGroup role="radiogroup" label="Text on the label">
         {texts.map((text) => (
           <Chip
             key={text}
@@ -20,7 +20,7 @@ export function RecognizedLines({ texts, selectedText, onSelect }: Props): React
             onPress={() => onSelect(text)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </Section>
   );
 }

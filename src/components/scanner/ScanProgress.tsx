@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { EmptyState } from '@/src/components/ui/EmptyState';
 import { StackScreen } from '@/src/components/ui/StackScreen';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { useTheme } from '@/src/hooks/useTheme';
 
-import { ScanIntroduction } from './ScanIntroduction';
+import { LabelIllustration } from './LabelIllustration';
 
 const TITLE = 'Reading the label';
 
@@ -14,7 +15,11 @@ export function ScanProgress(): ReactElement {
   useAnnouncement(TITLE);
   return (
     <StackScreen title="Scan label" exitButton="close">
-      <ScanIntroduction title={TITLE} message="The photo stays on your phone." />
+      <EmptyState
+        illustration={<LabelIllustration />}
+        title={TITLE}
+        message="The photo stays on your phone."
+      />
       <ActivityIndicator size="large" aria-label={TITLE} color={colors.primary} />
     </StackScreen>
   );

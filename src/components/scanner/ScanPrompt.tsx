@@ -15,7 +15,7 @@ import type { LabelReview } from '@/src/lib/labels/createLabelReview';
 import type { PhotoSource } from '@/src/services/photos';
 import { showToast } from '@/src/stores/toastStore';
 
-import { ScanIntroduction } from './ScanIntroduction';
+import { LabelIllustration } from './LabelIllustration';
 import { describeScanProblem } from './describeScanProblem';
 
 const CANCELLED_MESSAGE = 'No photo was chosen.';
@@ -55,7 +55,8 @@ export function ScanPrompt({ state, onScan, onReview, onEnterManually }: Props):
       {problem ? (
         <EmptyState {...problem} tone="caution" />
       ) : (
-        <ScanIntroduction
+        <EmptyState
+          illustration={<LabelIllustration />}
           title="Fill the frame with the label"
           message="Hold it flat in even light, with the name and the THC and CBD numbers in view."
         />

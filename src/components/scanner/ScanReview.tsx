@@ -1,5 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ProductFields, type PotencyFields } from '@/src/components/products/ProductFields';
@@ -8,11 +7,11 @@ import { Card } from '@/src/components/ui/Card';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Notice } from '@/src/components/ui/Notice';
 import { SubScreen } from '@/src/components/ui/SubScreen';
+import { useProductForm } from '@/src/hooks/useProductForm';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { useScrollToField } from '@/src/hooks/useScrollToField';
 import type { LabelReview } from '@/src/lib/labels/createLabelReview';
-import { PRODUCT_FIELDS, toProductForm, validateProductForm } from '@/src/lib/products/productForm';
-import { confirmDestructiveAction } from '@/src/stores/dialogStore';
+import { toProductForm } from '@/src/lib/products/productForm';
 import { useSetting } from '@/src/stores/settingsStore';
 import type { ProductValues } from '@/src/types/product';
 
@@ -39,42 +38,22 @@ function selectPotencyFields({
 }
 
 export function ScanReview({ review, onConfirm, onRescan }: Props): ReactElement {
-  const navigation = useNavigation();
   const scannedForm = toProductForm(review.values, useSetting('unitsPct'));
   const { scrollRef, contentRef, registerField, scrollToField } = useScrollToField<
     'name' | 'potency'
   >();
-  const [form, setForm] = useState(scannedForm);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const isConfirmedRef = useRef(false);
-  useAnnouncement(INSTRUCTION);
-
-  const result = validateProductForm(form);
-  const hasChanges = PRODUCT_FIELDS.some((field) => form[field] !== scannedForm[field]);
-  const blankFields = review.unreadFields.filter((field) => form[field] === scannedForm[field]);
-
-  usePreventRemove(hasChanges, ({ data }) => leaveReview(() => navigation.dispatch(data.action)));
-
-  function leaveReview(onLeave: () => void): void {
-    if (!hasChanges || isConfirmedRef.current) return onLeave();
-    void confirmDestructiveAction({
+  const { form, setForm, errors, submitForm, confirmLeaving } = useProductForm({
+    initialForm: scannedForm,
+    discardPrompt: {
       title: 'Discard this scan?',
       message: 'What was read and your corrections haven’t been added to the session.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    }).then((isDiscarded) => isDiscarded && onLeave());
-  }
+    },
+    onInvalid: () => scrollToField('potency'),
+    onSubmit: onConfirm,
+  });
+  useAnnouncement(INSTRUCTION);
 
-  function submitForm(): void {
-    if (isConfirmedRef.current) return;
-    if (!result.isValid) {
-      setHasSubmitted(true);
-      scrollToField('potency');
-      return;
-    }
-    isConfirmedRef.current = true;
-    onConfirm(result.values);
-  }
+  const blankFields = review.unreadFields.filter((field) => form[field] === scannedForm[field]);
 
   function selectName(strain: string): void {
     setForm({ ...form, strain });
@@ -90,7 +69,7 @@ export function ScanReview({ review, onConfirm, onRescan }: Props): ReactElement
         <IconButton
           icon="camera-outline"
           label="Scan again"
-          onPress={() => leaveReview(onRescan)}
+          onPress={() => confirmLeaving(onRescan)}
         />
       }
       footer={<Button label="Confirm" onPress={submitForm} />}
@@ -101,7 +80,7 @@ export function ScanReview({ review, onConfirm, onRescan }: Props): ReactElement
           <Card>
             <ProductFields
               form={form}
-              errors={hasSubmitted && !result.isValid ? result.errors : undefined}
+              errors={errors}
               hints={Object.fromEntries(blankFields.map((field) => [field, UNREAD_HINT]))}
               potencyFields={selectPotencyFields(review.values)}
               potencyRef={registerField('potency')}

@@ -11,14 +11,23 @@ type Props = {
   message?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Replaces the picture of `icon` and `tone`. */
+  illustration?: ReactElement;
   /** The action. */
   children?: ReactNode;
 };
 
-export function EmptyState({ title, message, icon, tone, children }: Props): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone,
+  illustration,
+  children,
+}: Props): ReactElement {
   return (
     <View className="gap-4 py-2">
-      <Illustration icon={icon} tone={tone} />
+      {illustration ?? <Illustration icon={icon} tone={tone} />}
       <View className="gap-1 px-2">
         <Text role="heading" variant="section" className="text-center">
           {title}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { checkInStore } from '@/src/stores/checkInStore';
 import { sessionStore } from '@/src/stores/sessionStore';
-import { completeCheckIn, pressStepButton, rateClusters } from '@/test/support/checkInFlow';
+import { completeCheckIn, rateClusters } from '@/test/support/checkInFlow';
 import {
   createCheckIn,
   createCheckInWithSeverity,
@@ -85,7 +85,7 @@ describe('the chosen day', () => {
   test('an old draft can be finished', async () => {
     const { user } = await openDay({ checkIns: [createCheckIn({ date: DATE, status: 'draft' })] });
 
-    await pressStepButton(user, /^Finish this check-in/);
+    await user.press(getButton(/^Finish this check-in/));
     await user.press(getButton('Finish'));
 
     expect(checkInStore.getData()).toMatchObject([{ date: DATE, status: 'complete' }]);
@@ -94,8 +94,8 @@ describe('the chosen day', () => {
   test('an edit shows in the calendar', async () => {
     const { user } = await openDay({ checkIns: [createCheckInWithSeverity(DATE, 4)] });
 
-    await pressStepButton(user, /^Check-in · Severity/);
-    await pressStepButton(user, /^Intrusion,/);
+    await user.press(getButton(/^Check-in · Severity/));
+    await user.press(getButton(/^Intrusion,/));
     await rateClusters(user, [4]);
     await user.press(getButton('Done'));
 
