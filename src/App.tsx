@@ -1,5 +1,6 @@
 import '@/global.css';
 
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -18,6 +19,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactElement | null {
   const scheme = useAppColorScheme();
+  const systemBarStyle = scheme === 'dark' ? 'light' : 'dark';
   const areFontsSettled = useAppFonts();
 
   // The splash screen does not wait for the journal: the crisis bar is usable while it loads.
@@ -33,7 +35,8 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <SafeAreaProvider>
           <KeyboardProvider>
             <ThemeScope scheme={scheme} className="flex-1 bg-background">
-              <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+              <StatusBar style={systemBarStyle} />
+              <NavigationBar style={systemBarStyle} />
               <AppLayers />
             </ThemeScope>
           </KeyboardProvider>

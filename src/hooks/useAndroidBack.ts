@@ -1,15 +1,19 @@
-import { useEffect, useEffectEvent } from 'react';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, handles Android's back button. The handler enabled last takes precedence. */
+/** True beneath an overlay. `Layer` provides it. */
+export const CoveredContext = createContext(false);
+
+/** Handles Android's back button while `isEnabled` and not covered. The latest handler runs first. */
 export function useAndroidBack(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
+  const isCovered = use(CoveredContext);
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
+    if (!isEnabled || isCovered || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isEnabled, isCovered]);
 }

@@ -5,6 +5,7 @@ import { CrisisBar } from '@/src/components/crisis/CrisisBar';
 import { CrisisFallbackDialog } from '@/src/components/crisis/CrisisFallbackDialog';
 import { LockGate } from '@/src/components/lock/LockGate';
 import { PlayerOverlay } from '@/src/components/player/PlayerOverlay';
+import { ErrorBoundary } from '@/src/components/ui/ErrorBoundary';
 import { Layer } from '@/src/components/ui/Layer';
 import { useAppLock } from '@/src/hooks/useAppLock';
 import { useCacheCleanup } from '@/src/hooks/useCacheCleanup';
@@ -12,6 +13,7 @@ import { useClockRefresh } from '@/src/hooks/useClockRefresh';
 import { useJournalPersistence } from '@/src/hooks/useJournalPersistence';
 import { usePlayerLinks } from '@/src/hooks/usePlayerLinks';
 import { useReminderSync } from '@/src/hooks/useReminderSync';
+import { LayerErrorScreen } from '@/src/screens/LayerErrorScreen';
 import { useCrisisFallbackStore } from '@/src/stores/crisisFallbackStore';
 import { useIsPlayerOpen } from '@/src/stores/playerStore';
 
@@ -34,9 +36,11 @@ export function AppLayers(): ReactElement {
       <View className="flex-1 overflow-hidden">
         <Layer isCovered={failedCrisisAction !== null}>
           <Layer isCovered={isPlayerOpen}>
-            <LockGate>
-              <JournalLayer />
-            </LockGate>
+            <ErrorBoundary renderFallback={(retry) => <LayerErrorScreen onRetry={retry} />}>
+              <LockGate>
+                <JournalLayer />
+              </LockGate>
+            </ErrorBoundary>
           </Layer>
           <PlayerOverlay />
         </Layer>

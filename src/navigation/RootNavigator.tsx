@@ -69,7 +69,12 @@ export function RootNavigator({ isRetry }: Props): ReactElement {
     >
       <Stack.Navigator
         screenLayout={({ children }) => <RouteLayout>{children}</RouteLayout>}
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+          // From iOS 26 a sideways drag anywhere would go back, as an unsteady tap can be.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {isOnboarded ? (
           <>

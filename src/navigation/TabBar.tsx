@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
@@ -16,10 +16,13 @@ const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: Ic
   Settings: { selected: 'settings', unselected: 'settings-outline' },
 };
 
+/** iOS has no trait for a tab. VoiceOver reads the children of a `tabbar` as tabs. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="w-full max-w-content flex-row self-center">
+      <View accessibilityRole={TAB_LIST_ROLE} className="w-full max-w-content flex-row self-center">
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
           const icons = TAB_ICONS[name as keyof TabParamList];

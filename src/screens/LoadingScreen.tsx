@@ -6,8 +6,13 @@ import { useTheme } from '@/src/hooks/useTheme';
 export function LoadingScreen(): ReactElement {
   const { colors } = useTheme();
   return (
-    <View className="flex-1 items-center justify-center">
-      <ActivityIndicator aria-label="Opening your journal" size="large" color={colors.primary} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Opening your journal"
+      className="flex-1 items-center justify-center"
+    >
+      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { showDialog } from '@/src/stores/dialogStore';
 import { sessionStore } from '@/src/stores/sessionStore';
 import { createSession } from '@/test/support/factories';
 import { getButton } from '@/test/support/queries';
@@ -19,6 +20,17 @@ function renderAfterRenderError() {
   return renderApp({ path: '/history' });
 }
 
+function FailingContent() {
+  throw new Error('Injected render error');
+}
+
+async function renderAfterDialogError() {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await renderApp();
+  await act(async () => void showDialog({ title: '', content: <FailingContent />, actions: [] }));
+  return app;
+}
+
 const FAILURE_STATES = [
   [
     'while the journal is loading',
@@ -35,6 +47,11 @@ const FAILURE_STATES = [
     'after a render error',
     renderAfterRenderError,
     () => screen.getByText('Something went wrong on that screen'),
+  ],
+  [
+    'after a render error in a dialog',
+    renderAfterDialogError,
+    () => screen.getByText('Something went wrong'),
   ],
 ];
 

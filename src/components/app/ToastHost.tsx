@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/src/components/ui/Text';
@@ -30,14 +31,16 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <View
-      className="pointer-events-none absolute left-0 right-0 items-center px-5"
+      className="pointer-events-none absolute left-0 right-0 px-5"
       style={{ bottom: bottomInset + clearedHeight + GAP }}
     >
-      <View className="max-w-full rounded-tile bg-foreground px-4 py-3">
-        <Text variant="captionStrong" color="background">
-          {toast.message}
-        </Text>
-      </View>
+      <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <View className="max-w-full self-center rounded-tile bg-foreground px-4 py-3">
+          <Text variant="captionStrong" color="background">
+            {toast.message}
+          </Text>
+        </View>
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -33,7 +33,8 @@ export function CrisisBar(): ReactElement {
           {CRISIS_LINE.name} · {CRISIS_LINE.callInstruction}
         </Text>
         <View className="flex-row gap-2">
-          <View className="grow flex-row rounded-tile bg-danger-container">
+          {/* Without a basis, Yoga measures this group at the full width and the bar grows. */}
+          <View className="grow basis-33 flex-row rounded-tile bg-danger-container">
             <CrisisBarButton
               icon="call"
               color="danger"

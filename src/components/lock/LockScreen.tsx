@@ -8,9 +8,7 @@ import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { useServices } from '@/src/hooks/useServices';
-import { useIsCrisisFallbackOpen } from '@/src/stores/crisisFallbackStore';
 import { unlockApp } from '@/src/stores/lockStore';
-import { useIsPlayerOpen } from '@/src/stores/playerStore';
 import { showToast } from '@/src/stores/toastStore';
 
 const TITLE = 'Evenkeel is locked';
@@ -19,12 +17,10 @@ const TITLE = 'Evenkeel is locked';
 export function LockScreen(): ReactElement {
   const { authentication } = useServices();
   const [status, setStatus] = useState<'idle' | 'prompting' | 'failed'>('idle');
-  const isPlayerOpen = useIsPlayerOpen();
-  const isFallbackOpen = useIsCrisisFallbackOpen();
 
   useAnnouncement(TITLE);
-  // Back must not reach the navigator beneath, nor be taken from an overlay above.
-  useAndroidBack(() => BackHandler.exitApp(), !isPlayerOpen && !isFallbackOpen);
+  // Back must not reach the navigator beneath.
+  useAndroidBack(() => BackHandler.exitApp());
 
   // A link can open a screen beneath the lock that focuses a field.
   useEffect(() => {

@@ -1,5 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { CoveredContext } from '@/src/hooks/useAndroidBack';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
 
@@ -10,6 +12,7 @@ type Props = { isCovered: boolean; children: ReactNode };
  * tap of a double tap that closes the overlay does not reach them.
  */
 export function Layer({ isCovered, children }: Props): ReactElement {
+  const isParentCovered = use(CoveredContext);
   const [wasCovered, setWasCovered] = useState(false);
   if (isCovered && !wasCovered) setWasCovered(true);
 
@@ -20,7 +23,7 @@ export function Layer({ isCovered, children }: Props): ReactElement {
       collapsable={false}
       className={`flex-1 ${isCovered ? 'pointer-events-none' : 'pointer-events-auto'}`}
     >
-      {children}
+      <CoveredContext value={isCovered || isParentCovered}>{children}</CoveredContext>
       {wasCovered && !isCovered && <DoubleTapGuard />}
     </View>
   );

@@ -19,6 +19,8 @@ export function Overlay({ label, onBack, children }: Props): ReactElement {
     <View
       role="dialog"
       aria-label={label}
+      // A flattened view has no native view to receive the escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onBack}
       className="absolute inset-0"
     >

@@ -24,7 +24,7 @@ export function SubScreen(props: ComponentProps<typeof StackScreen>): ReactEleme
   useAnnouncement(title);
 
   return (
-    <View onAccessibilityEscape={onExit} className="flex-1">
+    <View collapsable={false} onAccessibilityEscape={onExit} className="flex-1">
       <StackScreen {...props} />
     </View>
   );
