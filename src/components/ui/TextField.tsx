@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useTheme } from '@/src/hooks/useTheme';
 import { formatInteger } from '@/src/lib/text/formatNumbers';
 
 import { FieldFrame, getFieldBoxClass, type FieldProps } from './FieldFrame';
@@ -17,6 +18,7 @@ type Props = FieldProps &
   };
 
 export function TextField({ label, hint, error, suffix, ...inputProps }: Props): ReactElement {
+  const { colors } = useTheme();
   const { value, maxLength, multiline } = inputProps;
   const lengthHint =
     maxLength !== undefined && value.length >= maxLength * COUNT_VISIBILITY_RATIO
@@ -30,7 +32,8 @@ export function TextField({ label, hint, error, suffix, ...inputProps }: Props):
           aria-label={label}
           accessibilityHint={error ?? hint}
           textAlignVertical={multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 rounded-tile px-3.5 py-3 font-regular text-[1rem] text-foreground placeholder:text-foreground-muted ${multiline ? 'min-h-28' : 'min-h-12.5'}`}
+          className={`min-w-0 flex-1 rounded-tile px-3.5 py-3 font-regular text-[1rem] placeholder:text-foreground-muted ${multiline ? 'min-h-28' : 'min-h-12.5'}`}
+          style={{ color: colors.foreground }}
           {...inputProps}
         />
         {suffix ? (
