@@ -52,7 +52,7 @@ export function ReviewStep({ answers, onOpenStep }: Props): ReactElement {
       <RowGroup>
         {renderRow('mood', <MoodTile mood={answers.mood} />, moodLabel)}
         {renderRow('sleep', <IconTile icon="moon" tone="info" />, formatSleep(answers))}
-        {renderRow('triggers', <IconTile icon="pulse" tone="caution" />, triggerSummary)}
+        {renderRow('triggers', <IconTile icon="flash" tone="caution" />, triggerSummary)}
       </RowGroup>
     </View>
   );

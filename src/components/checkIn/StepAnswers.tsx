@@ -13,11 +13,12 @@ import { TriggersStep } from './TriggersStep';
 type Props = {
   steps: CheckInSteps;
   answers: CheckInAnswers;
+  isDense: boolean;
   onChange: (changes: Partial<CheckInAnswers>) => void;
 };
 
 /** The controls of the current step. */
-export function StepAnswers({ steps, answers, onChange }: Props): ReactElement {
+export function StepAnswers({ steps, answers, isDense, onChange }: Props): ReactElement {
   const stepId = getStepId(steps.stepIndex);
 
   function selectAnswer(changes: Partial<CheckInAnswers>): void {
@@ -27,7 +28,13 @@ export function StepAnswers({ steps, answers, onChange }: Props): ReactElement {
 
   switch (stepId) {
     case 'mood':
-      return <MoodStep value={answers.mood} onSelect={(mood) => selectAnswer({ mood })} />;
+      return (
+        <MoodStep
+          value={answers.mood}
+          isDense={isDense}
+          onSelect={(mood) => selectAnswer({ mood })}
+        />
+      );
     case 'sleep':
       return <SleepStep answers={answers} onChange={onChange} />;
     case 'triggers':
@@ -39,6 +46,7 @@ export function StepAnswers({ steps, answers, onChange }: Props): ReactElement {
         <ClusterStep
           clusterId={stepId}
           value={answers[stepId]}
+          isDense={isDense}
           onSelect={(rating) => selectAnswer({ [stepId]: rating })}
         />
       );

@@ -17,11 +17,20 @@ type Props = {
   steps: CheckInSteps;
   onClose: () => void;
   footer: ReactNode;
+  /** If false, `footer` scrolls with the content, below the last answer. */
+  isFooterFixed: boolean;
   children: ReactNode;
 };
 
 /** Key it by step: each mount starts scrolled to the top and ignores a double tap's second tap. */
-export function StepLayout({ title, steps, onClose, footer, children }: Props): ReactElement {
+export function StepLayout({
+  title,
+  steps,
+  onClose,
+  footer,
+  isFooterFixed,
+  children,
+}: Props): ReactElement {
   const hasWriteFailure = useStorageStatusStore((state) => state.hasWriteFailure);
 
   const backButton = steps.hasPreviousStep && (
@@ -43,9 +52,10 @@ export function StepLayout({ title, steps, onClose, footer, children }: Props): 
             </ContentColumn>
           </>
         }
-        footer={footer}
+        footer={isFooterFixed ? footer : undefined}
       >
         <View>{children}</View>
+        {!isFooterFixed && footer}
         <Text variant="caption" color="foregroundMuted" className="mt-auto text-center">
           {hasWriteFailure ? 'Not saved yet' : 'Saved as you go'}
         </Text>

@@ -7,22 +7,22 @@ import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { formatStepNumber, getStepId } from '@/src/lib/checkIns/checkInSteps';
 import { joinDetails } from '@/src/lib/text/joinDetails';
 
-type Props = { stepIndex: number; isToday: boolean };
+type Props = { stepIndex: number; isToday: boolean; isDense: boolean };
 
-export function StepQuestion({ stepIndex, isToday }: Props): ReactElement {
+export function StepQuestion({ stepIndex, isToday, isDense }: Props): ReactElement {
   const { label, question, description, pastDescription } = STEP_TEXTS[getStepId(stepIndex)];
   const stepNumber = formatStepNumber(stepIndex);
   useAnnouncement(`${stepNumber}. ${question}`);
 
   return (
-    <View className="gap-1.5 pb-4 pt-1">
+    <View className={isDense ? 'gap-0.5 pb-2' : 'gap-1.5 pb-4 pt-1'}>
       <Text variant="overline" color="primary">
         {joinDetails([stepNumber, label])}
       </Text>
-      <Text role="heading" variant="heading">
+      <Text role="heading" variant={isDense ? 'section' : 'heading'}>
         {question}
       </Text>
-      <Text color="foregroundSecondary">
+      <Text variant={isDense ? 'caption' : 'body'} color="foregroundSecondary">
         {isToday ? description : (pastDescription ?? description)}
       </Text>
     </View>

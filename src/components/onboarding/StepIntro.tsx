@@ -5,22 +5,22 @@ import type { IconName } from '@/src/components/ui/Icon';
 import { Illustration } from '@/src/components/ui/Illustration';
 import { Text } from '@/src/components/ui/Text';
 import type { Tone } from '@/src/components/ui/tones';
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 
-/** At a font scale of 1. On a shorter window the illustration would push the step's content out of view. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
 /** The illustration's share of the window's height. */
 const HEIGHT_RATIOS = { sun: 0.22, icon: 0.15 };
 
 type Props = { title: string; message?: string; icon?: IconName; tone?: Tone };
 
 export function StepIntro({ title, message, icon, tone }: Props): ReactElement {
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(title);
 
   return (
     <>
-      {windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT * fontScale && (
+      {!isShortWindow && (
         <Illustration
           icon={icon}
           tone={tone}

@@ -5,10 +5,15 @@ import { Icon } from './Icon';
 import { OptionTouchable } from './OptionTouchable';
 import { Text } from './Text';
 
+const REGULAR_CLASS = 'min-h-14 gap-2 px-2.5 py-2.5 min-[360px]:gap-3 min-[360px]:px-3.5';
+const DENSE_CLASS = 'gap-1.5 py-1 pl-1 pr-1 min-[360px]:gap-3 min-[360px]:pr-3';
+
 type Props = {
   title: string;
   description?: string;
   leading?: ReactNode;
+  /** Reduces the padding, so that more options fit in a short window. */
+  isDense?: boolean;
   isSelected: boolean;
   onPress: () => void;
 };
@@ -18,6 +23,7 @@ export function ChoiceCard({
   title,
   description,
   leading,
+  isDense = false,
   isSelected,
   onPress,
 }: Props): ReactElement {
@@ -26,7 +32,7 @@ export function ChoiceCard({
       aria-label={description ? `${title}, ${description}` : title}
       isSelected={isSelected}
       onPress={onPress}
-      className={`min-h-14 flex-row items-center gap-2 rounded-card border px-2.5 py-2.5 min-[360px]:gap-3 min-[360px]:px-3.5 ${isSelected ? 'border-primary bg-primary-container' : 'border-border bg-surface'}`}
+      className={`flex-row items-center rounded-card border ${isDense ? DENSE_CLASS : REGULAR_CLASS} ${isSelected ? 'border-primary bg-primary-container' : 'border-border bg-surface'}`}
     >
       {leading}
       <View className="flex-1">
@@ -41,7 +47,7 @@ export function ChoiceCard({
       </View>
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
+        size={isDense ? 20 : 26}
         color={isSelected ? 'primary' : 'outline'}
       />
     </OptionTouchable>

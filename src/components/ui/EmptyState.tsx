@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
+
 import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
@@ -25,9 +27,10 @@ export function EmptyState({
   illustration,
   children,
 }: Props): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="gap-4 py-2">
-      {illustration ?? <Illustration icon={icon} tone={tone} />}
+      {!isShortWindow && (illustration ?? <Illustration icon={icon} tone={tone} />)}
       <View className="gap-1 px-2">
         <Text role="heading" variant="section" className="text-center">
           {title}

@@ -26,11 +26,13 @@ export function Illustration({ icon, tone = 'primary', height = 160 }: Props): R
     <View
       aria-hidden
       className={`w-full items-center overflow-hidden rounded-card ${containerClass}`}
-      style={{ height, paddingTop: height * (icon ? 0.16 : 0.22) }}
+      style={{ height }}
     >
       <View
         className="items-center justify-center rounded-full"
         style={{
+          // Yoga would subtract a padding on the parent from the waves' percentage height.
+          marginTop: height * (icon ? 0.16 : 0.22),
           width: diameter,
           height: diameter,
           backgroundColor: icon ? colors.surface : colors.severity[SUN_COLOR_INDEX[scheme]],

@@ -1,0 +1,38 @@
+import { expect, test } from '@playwright/test';
+
+import { openApp } from './support/openApp';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test('every answer of the rating steps is in view without scrolling', async ({ page }) => {
+  await openApp(page, '/check-in?scenario=empty');
+
+  for (const stepNumber of [1, 2, 3, 4, 5]) {
+    await expect(page.getByRole('progressbar', { name: `Step ${stepNumber} of 8` })).toBeVisible();
+    const highestAnswer = page.getByRole('radio').last();
+    await expect(highestAnswer).toBeInViewport({ ratio: 0.5 });
+    await highestAnswer.click();
+  }
+});
+
+test('the sleep step shows its last question before Next', async ({ page }) => {
+  await openApp(page, '/check-in?scenario=empty');
+  for (const name of [/^Moderately,/, /^A little,/, /^Quite a bit,/, /^Not at all,/, /^Low/]) {
+    await page.getByRole('radio', { name }).click();
+  }
+  const nightmaresSwitch = page.getByRole('switch', { name: 'Had nightmares' });
+  await nightmaresSwitch.waitFor();
+
+  await page.getByRole('button', { name: 'Next' }).scrollIntoViewIfNeeded();
+
+  await expect(nightmaresSwitch).toBeInViewport();
+});
+
+test('the alternatives to a denied camera are in view', async ({ page }) => {
+  await openApp(page, '/scanner?scenario=empty&camera=denied');
+
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+
+  await expect(page.getByRole('heading', { name: /camera/i })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Type it in' })).toBeInViewport({ ratio: 0.5 });
+});
