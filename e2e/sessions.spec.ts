@@ -30,7 +30,7 @@ test('logs a session, then deletes it with a swipe', async ({ page }) => {
   await page.getByRole('button', { name: 'Save session' }).click();
 
   await swipeLeft(page, page.getByRole('button', { name: /^Harlequin.*Helped a lot$/ }));
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete session' }).click();
   await expect(page.getByText('No sessions yet')).toBeVisible();
 });
 

@@ -6,6 +6,8 @@ export const CRISIS_LINE = {
   name: 'Veterans Crisis Line',
   callNumber: '988',
   callInstruction: '988, then press 1',
+  /** For wrapping text on screen. Documents use `callInstruction`, which has no no-break space. */
+  callLabel: 'Call 988, then press\u00a01',
   /** Spaced so that a screen reader reads digits, not "nine hundred eighty-eight". */
   spokenCallInstruction: '9 8 8, then press 1',
   textNumber: '838255',

@@ -23,7 +23,7 @@ export function useDeleteSession(): (session: Session) => Promise<boolean> {
     const isConfirmed = await confirmDestructiveAction({
       title: 'Delete this session?',
       message: `${summary}\nIts effects, rating and notes are deleted with it. This can’t be undone.`,
-      confirmLabel: 'Delete',
+      confirmLabel: 'Delete session',
     });
     if (!isConfirmed) return false;
 

@@ -12,7 +12,8 @@ export type TabParamList = {
 };
 
 export type StackParamList = {
-  Onboarding: undefined;
+  /** `stepIndex` defaults to 0. */
+  Onboarding: { stepIndex: number } | undefined;
   /** The restore screen under a route without a link, so that no link bypasses onboarding. */
   OnboardingRestore: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -286,7 +286,7 @@ describe('editing', () => {
     const { user } = await editCheckIn();
     await openLink('/history');
     await user.press(getButton('Delete check-in'));
-    await user.press(getButton('Delete'));
+    await user.press(getButton('Delete check-in'));
 
     await user.press(getButton('Back'));
 

@@ -151,8 +151,8 @@ test('a double tap shares once, even if the share sheet resolves at once', async
 });
 
 test.each([
-  ['Share image', { share: 'failed' }, /^Couldn’t share the image/],
-  ['Share PDF', { print: 'failed' }, /^Couldn’t share the PDF/],
+  ['Share image', { share: 'failed' }, /^The image couldn’t be shared/],
+  ['Share PDF', { print: 'failed' }, /^The PDF couldn’t be shared/],
 ])('a failure of %s is shown and can be retried', async (buttonName, fakeOptions, message) => {
   const { user } = await renderCard({ name: 'Sam' }, { fakeOptions });
 

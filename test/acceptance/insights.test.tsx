@@ -2,6 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { Line, Scatter } from 'victory-native';
 
 import { generateJournal } from '@/dev/scenarios/generateJournal';
+import { BarChart } from '@/src/components/insights/BarChart';
 import { addDaysToDate } from '@/src/lib/dates/dayIndex';
 import { sessionStore } from '@/src/stores/sessionStore';
 import { completeCheckIn } from '@/test/support/checkInFlow';
@@ -66,6 +67,24 @@ test.each(['History', 'Report'])('the header opens %s', async (name) => {
   expect(getHeading(new RegExp(name, 'i'))).toBeOnTheScreen();
 });
 
+test('a bar chart shrinks with its labels', async () => {
+  await openInsights({ checkIns: createRecentCheckIns([4, 5, 6]) });
+  const chart = screen.UNSAFE_getAllByType(BarChart)[0];
+  const labelViews = chart.findAll(
+    (node) => node.type === 'View' && node.props.onLayout && node.props.style?.bottom,
+  );
+  const layOutLabels = (height: number) =>
+    act(async () =>
+      labelViews.forEach((view) => view.props.onLayout({ nativeEvent: { layout: { height } } })),
+    );
+  await layOutLabels(88);
+
+  await layOutLabels(22);
+
+  // Four rows of 44, plus the axis of 14, less the label of 22.
+  expect(labelViews[0]).toHaveStyle({ bottom: 168 });
+});
+
 describe('trend', () => {
   test('check 3: a check-in with clusters 2, 1, 3, 0 shows 6 for today', async () => {
     const { user } = await renderApp();
@@ -125,7 +144,7 @@ describe('few check-ins', () => {
     const { user } = await openInsights();
     expect(screen.getByText(TOO_FEW_MESSAGE)).toBeOnTheScreen();
 
-    await user.press(getButton('Check in now'));
+    await user.press(getButton('Start check-in'));
 
     expect(screen.getByRole('progressbar', { name: 'Step 1 of 8' })).toBeOnTheScreen();
   });
@@ -204,7 +223,7 @@ describe('what helps', () => {
 
     expect(getRadio('Anxiety')).toBeChecked();
     expect(getRadio('30 days')).toBeChecked();
-    expect(screen.getByText('Too few ratings to compare')).toBeOnTheScreen();
+    expect(getButton(/\. Too few ratings to compare/)).toBeOnTheScreen();
   });
 
   test('rows can be grouped by method', async () => {
@@ -213,6 +232,14 @@ describe('what helps', () => {
     await user.press(getRadio('By method'));
 
     expect(getButton(/^Vape\. .*Helped a lot or fully in 2 of 3/)).toBeOnTheScreen();
+  });
+
+  test('a row is a single stop for a screen reader', async () => {
+    await renderApp({ path: '/what-helps', journal });
+
+    const row = getButton(/Helped a lot or fully in 2 of 3/);
+
+    expect(within(row).queryByRole('progressbar')).not.toBeOnTheScreen();
   });
 
   test('a row opens its own sessions only', async () => {
@@ -240,7 +267,7 @@ describe('what helps', () => {
 
     await user.press(getButton('Show all dates'));
 
-    expect(screen.getByText('Panic in 1 session')).toBeOnTheScreen();
+    expect(getButton(/\. Panic in 1 session/)).toBeOnTheScreen();
   });
 
   test('an empty journal offers to log a session', async () => {

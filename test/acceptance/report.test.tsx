@@ -66,6 +66,25 @@ test('a custom range is remembered', async () => {
   expect(getButton('Start date, Jan 2, 2027')).toBeOnTheScreen();
 });
 
+test('the first custom range starts from the selected preset', async () => {
+  const { user } = await renderReport();
+  await user.press(getRadio('90 days'));
+
+  await user.press(getRadio('Custom'));
+
+  expect(getButton('Start date, Oct 13, 2026')).toBeOnTheScreen();
+});
+
+test('selecting a preset keeps the stored custom range', async () => {
+  const app = await renderReport();
+  await pickCustomDate(app, /^Start date/, new Date(2027, 0, 2));
+
+  await app.user.press(getRadio('90 days'));
+  await app.user.press(getRadio('Custom'));
+
+  expect(getButton('Start date, Jan 2, 2027')).toBeOnTheScreen();
+});
+
 test('a reversed range gets a message', async () => {
   const app = await renderReport();
 

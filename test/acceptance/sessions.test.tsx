@@ -360,14 +360,14 @@ describe('a saved session', () => {
     await user.press(getRadio('Fully'));
 
     await user.press(getButton('Delete session'));
-    await user.press(getButton('Delete'));
+    await user.press(getButton('Delete session'));
 
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
     expect(getJournal()).toMatchObject({ sessions: [], sessionDrafts: [] });
   });
 
   test.each([
-    ['Delete', 0],
+    ['Delete session', 0],
     ['Cancel', 1],
   ])('after the delete accessibility action and %s, %d remain', async (answer, expectedCount) => {
     const { user } = await renderApp({ path: '/sessions', journal: JOURNAL });

@@ -131,6 +131,24 @@ describe('an active break', () => {
     expect(screen.getByText('1/21')).toBeOnTheScreen();
   });
 
+  test('paging announces the days of the week shown', async () => {
+    const { user, services } = await renderBreaks(
+      createBreak({ startDate: '2027-01-01', goalDays: 21 }),
+    );
+
+    await user.press(getButton('Previous week'));
+
+    expect(services.screenReader.announcements.filter((text) => text.startsWith('Days'))).toEqual([
+      'Days 1 to 7',
+    ]);
+  });
+
+  test('the Coping tab shows the progress', async () => {
+    await renderApp({ path: '/coping', journal: { breaks: [dayFourBreak] } });
+
+    expect(getButton('Tolerance break, Day 4 · 1 of 7 days checked')).toBeOnTheScreen();
+  });
+
   test('the day number is right after a change to daylight saving time', async () => {
     await renderBreaks(createBreak({ startDate: '2027-03-13' }));
 
@@ -183,7 +201,7 @@ describe('finishing', () => {
 
     await pressButtons(user, 'Break options', /^End,/, 'End break', 'Done', /^Past breaks/);
 
-    expect(getButton('Jan 7 – Jan 10, 2027, Ended · 1 of 7 days checked')).toBeOnTheScreen();
+    expect(getButton('Jan 7 to Jan 10, 2027, Ended · 1 of 7 days checked')).toBeOnTheScreen();
   });
 
   test('End mentions lower tolerance after days that were never checked', async () => {
@@ -231,7 +249,7 @@ describe('a past break', () => {
       journal: { breaks: [endedBreak], checkIns },
     });
 
-    await pressButtons(user, /^Past breaks/, /^Jan 1 –/);
+    await pressButtons(user, /^Past breaks/, /^Jan 1 to/);
 
     expect(screen.getByLabelText('Before: 4.2, from 5 check-ins')).toBeOnTheScreen();
     expect(screen.getByLabelText('During: 9.0, from 6 check-ins')).toBeOnTheScreen();
@@ -240,7 +258,7 @@ describe('a past break', () => {
   test('says how many check-ins the means need', async () => {
     const { user } = await renderBreaks(endedBreak);
 
-    await pressButtons(user, /^Past breaks/, /^Jan 1 –/);
+    await pressButtons(user, /^Past breaks/, /^Jan 1 to/);
 
     expect(screen.getByText(/need 5 check-ins on each side/)).toBeOnTheScreen();
   });
@@ -248,7 +266,7 @@ describe('a past break', () => {
   if (Platform.OS === 'ios') {
     test('a back swipe returns to the history', async () => {
       const { user } = await renderBreaks(endedBreak);
-      await pressButtons(user, /^Past breaks/, /^Jan 1 –/);
+      await pressButtons(user, /^Past breaks/, /^Jan 1 to/);
 
       await swipeBack();
 
@@ -259,7 +277,7 @@ describe('a past break', () => {
   test('can be deleted', async () => {
     const { user } = await renderBreaks(endedBreak);
 
-    await pressButtons(user, /^Past breaks/, /^Jan 1 –/, 'Delete this break', 'Delete break');
+    await pressButtons(user, /^Past breaks/, /^Jan 1 to/, 'Delete this break', 'Delete break');
 
     expect(getButton('Plan a break')).toBeOnTheScreen();
     expect(queryButton(/^Past breaks/)).not.toBeOnTheScreen();

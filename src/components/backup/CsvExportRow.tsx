@@ -19,7 +19,7 @@ import { EMPTY_JOURNAL } from '@/src/types/journal';
 const EXPORT_BY_STORE_NAME = {
   checkIns: {
     noun: 'check-in',
-    icon: 'pulse',
+    icon: 'calendar',
     relatedStoreName: 'triggers',
     createCsv: createCheckInsCsv,
   },

@@ -48,7 +48,7 @@ export function RestoreFileStep({ error, onResult }: Props): ReactElement {
         />
       ) : (
         <EmptyState
-          icon="download"
+          icon="refresh"
           title="Bring your journal back"
           message="Choose a backup made by Evenkeel. You’ll see what’s in it first. Restoring adds what this phone is missing and never deletes anything."
         />

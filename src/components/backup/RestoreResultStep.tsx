@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/ui/Button';
@@ -26,14 +26,20 @@ export function RestoreResultStep({ outcome }: { outcome: RestoreOutcome }): Rea
   const { title, message } = CONTENT_BY_OUTCOME[outcome];
   useAnnouncement(`${title}. ${message}`);
 
+  function continueSetup(): void {
+    // Step 0 is the one that offered the restore.
+    navigation.dispatch(StackActions.popTo('Onboarding', { stepIndex: 1 }));
+  }
+
   return (
     <StackScreen
       title="Restore"
       footer={
-        <Button
-          label={isOnboarded ? 'Done' : 'Continue setup'}
-          onPress={() => navigation.goBack()}
-        />
+        isOnboarded ? (
+          <Button label="Done" onPress={() => navigation.goBack()} />
+        ) : (
+          <Button label="Continue setup" onPress={continueSetup} />
+        )
       }
     >
       <EmptyState icon="checkmark-circle" title={title} message={message} />

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Text } from '@/src/components/ui/Text';
+import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { isDayCheckable, type DayCheck } from '@/src/lib/breaks/breakRules';
 import { countBreakWeeks, getBreakWeek, getCurrentWeekIndex } from '@/src/lib/breaks/breakWeeks';
 import type { ToleranceBreak } from '@/src/types/toleranceBreak';
@@ -23,6 +24,15 @@ export function BreakWeekPager({ activeBreak, today, onDayCheck }: Props): React
   const [weekIndex, setWeekIndex] = useState(getCurrentWeekIndex(activeBreak.startDate, today));
   const weekCount = countBreakWeeks(activeBreak, today);
   const { dates, firstDayNumber, lastDayNumber } = getBreakWeek(activeBreak, weekIndex, today);
+  const weekLabel =
+    dates.length > 1 ? `Days ${firstDayNumber} to ${lastDayNumber}` : `Day ${firstDayNumber} only`;
+  const [wasPaged, setWasPaged] = useState(false);
+  useAnnouncement(wasPaged ? weekLabel : null);
+
+  function showWeek(nextWeekIndex: number): void {
+    setWasPaged(true);
+    setWeekIndex(nextWeekIndex);
+  }
 
   return (
     <View className="-mx-3">
@@ -32,18 +42,16 @@ export function BreakWeekPager({ activeBreak, today, onDayCheck }: Props): React
             icon="chevron-back"
             label="Previous week"
             isDisabled={weekIndex === 0}
-            onPress={() => setWeekIndex(weekIndex - 1)}
+            onPress={() => showWeek(weekIndex - 1)}
           />
-          <Text variant="captionStrong" aria-live="polite" className="flex-1 text-center">
-            {dates.length > 1
-              ? `Days ${firstDayNumber} to ${lastDayNumber}`
-              : `Day ${firstDayNumber} only`}
+          <Text variant="captionStrong" className="flex-1 text-center">
+            {weekLabel}
           </Text>
           <IconButton
             icon="chevron-forward"
             label="Next week"
             isDisabled={weekIndex === weekCount - 1}
-            onPress={() => setWeekIndex(weekIndex + 1)}
+            onPress={() => showWeek(weekIndex + 1)}
           />
         </View>
       )}

@@ -25,7 +25,7 @@ export function CrisisLineSection(): ReactElement {
     >
       <RowGroup>
         <CallRow
-          title={`Call ${CRISIS_LINE.callInstruction}`}
+          title={CRISIS_LINE.callLabel}
           subtitle="No VA enrollment needed"
           phoneText={CRISIS_LINE.callNumber}
           leading={<IconTile icon="call" tone="danger" />}

@@ -9,6 +9,7 @@ export function CardEmptyView({ onEdit }: { onEdit: () => void }): ReactElement 
     <SubScreen title="Emergency card" footer={<Button label="Fill in my card" onPress={onEdit} />}>
       <EmptyState
         icon="id-card"
+        tone="info"
         title="For when talking is hard"
         message="Write down what helps and what doesn’t, then show the card or send it to someone you trust."
       />

@@ -13,8 +13,8 @@ import type { CardContent } from '@/src/lib/emergencyCard/getCardContent';
 import { CardPreview } from './CardPreview';
 
 const SHARE_ERRORS: Record<CardFormat, string> = {
-  image: 'Couldn’t share the image. Try again, or share the PDF.',
-  pdf: 'Couldn’t share the PDF. Try again, or share the image.',
+  image: 'The image couldn’t be shared. Try again, or share the PDF.',
+  pdf: 'The PDF couldn’t be shared. Try again, or share the image.',
 };
 
 /** Below this window width, an icon would stack the two buttons over half of the card. */

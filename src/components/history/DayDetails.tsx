@@ -36,7 +36,7 @@ export function DayDetails({ date, today, entries }: Props): ReactElement {
       </RowGroup>
       <ButtonRow>
         <Button
-          label="Add a session"
+          label="Log a session"
           icon="add"
           variant="secondary"
           onPress={() => navigation.navigate('SessionEditor', { date })}

@@ -12,7 +12,7 @@ export function DeleteCheckInButton({ checkIn }: { checkIn: CheckIn }): ReactEle
     const isConfirmed = await confirmDestructiveAction({
       title: 'Delete this check-in?',
       message: `Your ratings, mood, sleep and triggers for ${formatFullDate(checkIn.date)} will be gone for good. That day’s sessions stay.`,
-      confirmLabel: 'Delete',
+      confirmLabel: 'Delete check-in',
     });
     if (!isConfirmed) return;
     checkInStore.removeRecord(checkIn);

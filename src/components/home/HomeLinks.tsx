@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { BreakHomeRow } from '@/src/components/breaks/BreakHomeRow';
+import { BreakRow } from '@/src/components/breaks/BreakRow';
 import { CrisisHelpRow } from '@/src/components/crisisHelp/CrisisHelpRow';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
@@ -11,7 +11,7 @@ export function HomeLinks(): ReactElement {
   const navigation = useNavigation();
   return (
     <RowGroup>
-      <BreakHomeRow />
+      <BreakRow />
       <ListRow
         title="Report for your provider"
         subtitle="A PDF of what you choose"

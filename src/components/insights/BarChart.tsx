@@ -29,12 +29,16 @@ type Props = {
 export function BarChart({ bars, maxValue, axisTitle }: Props): ReactElement {
   const { colors } = useTheme();
   const axisStyle = useChartAxisStyle();
-  const [labelHeight, setLabelHeight] = useState(TYPE_SCALE.body.lineHeight);
+  const [heightByLabel, setHeightByLabel] = useState<Record<string, number>>({});
+  const labelHeight = Math.max(
+    TYPE_SCALE.body.lineHeight,
+    ...bars.map(({ label }) => heightByLabel[label] ?? 0),
+  );
   const rowHeight = labelHeight + LABEL_GAP + BAR_THICKNESS + ROW_GAP;
 
-  function growLabelHeight(event: LayoutChangeEvent): void {
+  function recordLabelHeight(label: string, event: LayoutChangeEvent): void {
     const { height } = event.nativeEvent.layout;
-    setLabelHeight((current) => Math.max(current, height));
+    setHeightByLabel((current) => ({ ...current, [label]: height }));
   }
 
   function alignWithRows(points: PointsArray): PointsArray {
@@ -79,7 +83,7 @@ export function BarChart({ bars, maxValue, axisTitle }: Props): ReactElement {
             key={label}
             className="absolute inset-x-0"
             style={{ bottom: (bars.length - index) * rowHeight + AXIS_HEIGHT - labelHeight }}
-            onLayout={growLabelHeight}
+            onLayout={(event) => recordLabelHeight(label, event)}
           >
             <BarLabel label={label} valueLabel={valueLabel} />
           </View>

@@ -48,7 +48,7 @@ export function TooFewCheckIns({ records, checkInCount, onShowAll }: Props): Rea
       {hasOlderCheckIns ? (
         <Button label="Show all dates" onPress={onShowAll} />
       ) : (
-        <Button label="Check in now" onPress={() => navigation.navigate('CheckIn')} />
+        <Button label="Start check-in" onPress={() => navigation.navigate('CheckIn')} />
       )}
     </EmptyState>
   );

@@ -47,7 +47,7 @@ export function CrisisLineStep(): ReactElement {
           <ListRow
             leading={<IconTile icon="call" tone="danger" />}
             title="Call, text or chat"
-            subtitle={`Call ${CRISIS_LINE.callInstruction}\nText ${CRISIS_LINE.textNumber}`}
+            subtitle={`${CRISIS_LINE.callLabel}\nText ${CRISIS_LINE.textNumber}`}
           />
         </View>
         <ListRow

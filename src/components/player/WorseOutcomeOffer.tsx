@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CallCrisisLineButton } from '@/src/components/crisis/CallCrisisLineButton';
 import { Button } from '@/src/components/ui/Button';
 import { Text } from '@/src/components/ui/Text';
 import { CRISIS_LINE } from '@/src/constants/crisisLine';
 import { UNMONITORED_NOTE } from '@/src/constants/labels';
-import { CALL_CRISIS_LINE, useCrisisAction } from '@/src/hooks/useCrisisAction';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 import { getCopingToolName } from '@/src/lib/coping/copingTools';
 import { openPlayer } from '@/src/stores/playerStore';
@@ -17,7 +17,6 @@ export function WorseOutcomeOffer({
 }: {
   alternativeToolId: string;
 }): ReactElement {
-  const runCrisisAction = useCrisisAction();
   useAnnouncement(`${TITLE}. Another tool and the crisis line are above.`);
 
   return (
@@ -33,13 +32,7 @@ export function WorseOutcomeOffer({
         variant="secondary"
         onPress={() => openPlayer({ toolId: alternativeToolId })}
       />
-      <Button
-        label={`Call ${CRISIS_LINE.callInstruction}`}
-        accessibilityLabel={`Call ${CRISIS_LINE.spokenCallInstruction}`}
-        icon="call"
-        variant="danger"
-        onPress={() => runCrisisAction(CALL_CRISIS_LINE)}
-      />
+      <CallCrisisLineButton />
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { getRangeError, getReportRange } from '@/src/lib/reports/reportRange';
 import { useToday } from '@/src/stores/clockStore';
 import { updateReportFields, useReportFields } from '@/src/stores/reportStore';
 import type { DateRange } from '@/src/types/common';
-import { REPORT_RANGE_PRESETS } from '@/src/types/report';
+import { REPORT_RANGE_PRESETS, type ReportFields } from '@/src/types/report';
 
 const PRESET_OPTIONS = REPORT_RANGE_PRESETS.map((value) => ({
   value,
@@ -25,12 +25,22 @@ const BOUNDS: { bound: keyof DateRange; label: string }[] = [
   { bound: 'endDate', label: 'End date' },
 ];
 
+function saveCustomRange({ startDate, endDate }: DateRange): void {
+  updateReportFields({ rangePreset: 'custom', lastRangeStart: startDate, lastRangeEnd: endDate });
+}
+
 export function ReportRangeFields({ error }: { error?: string }): ReactElement {
   const fields = useReportFields();
   const today = useToday();
   const pickDateTime = useDateTimePicker();
   const range = getReportRange(fields, today);
   const isCustom = fields.rangePreset === 'custom';
+
+  function selectPreset(rangePreset: ReportFields['rangePreset']): void {
+    // The first custom range starts from the dates on screen. Later ones start from the stored one.
+    if (rangePreset === 'custom' && fields.lastRangeStart === null) saveCustomRange(range);
+    else updateReportFields({ rangePreset });
+  }
 
   async function pickBound(bound: keyof DateRange, title: string): Promise<void> {
     const value = await pickDateTime({
@@ -40,8 +50,7 @@ export function ReportRangeFields({ error }: { error?: string }): ReactElement {
       maximumDate: parseISO(today),
     });
     if (!value) return;
-    const nextRange = { ...range, [bound]: toLocalDate(value) };
-    updateReportFields({ lastRangeStart: nextRange.startDate, lastRangeEnd: nextRange.endDate });
+    saveCustomRange({ ...range, [bound]: toLocalDate(value) });
   }
 
   return (
@@ -53,7 +62,7 @@ export function ReportRangeFields({ error }: { error?: string }): ReactElement {
         label="Date range"
         options={PRESET_OPTIONS}
         value={fields.rangePreset}
-        onChange={(rangePreset) => updateReportFields({ rangePreset })}
+        onChange={selectPreset}
       />
       {isCustom && (
         <ButtonRow>

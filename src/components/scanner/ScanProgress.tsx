@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { StackScreen } from '@/src/components/ui/StackScreen';
@@ -20,7 +20,12 @@ export function ScanProgress(): ReactElement {
         title={TITLE}
         message="The photo stays on your phone."
       />
-      <ActivityIndicator size="large" aria-label={TITLE} color={colors.primary} />
+      {/* On a phone, ActivityIndicator ignores `aria-label`. */}
+      <View accessible role="progressbar" aria-label={TITLE}>
+        <View aria-hidden>
+          <ActivityIndicator size="large" color={colors.primary} />
+        </View>
+      </View>
     </StackScreen>
   );
 }

@@ -5,7 +5,7 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { MethodTile } from '@/src/components/ui/MethodTile';
-import { formatProductDetails, getProductName } from '@/src/lib/products/formatProduct';
+import { formatNonBreakingPotency, getProductName } from '@/src/lib/products/formatProduct';
 import { useSetting } from '@/src/stores/settingsStore';
 import type { Product } from '@/src/types/product';
 import type { Method } from '@/src/types/session';
@@ -26,7 +26,7 @@ export function PickedProductRow({ product, method, onPress, onEdit }: Props): R
         {product ? (
           <ListRow
             title={getProductName(product)}
-            subtitle={formatProductDetails(product, unitsPct)}
+            subtitle={formatNonBreakingPotency(product, unitsPct)}
             accessibilityHint="Choose another product"
             leading={<MethodTile method={method} />}
             onPress={onPress}

@@ -2,22 +2,19 @@ import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { CheckboxChips } from '@/src/components/ui/CheckboxChips';
-import { FieldError } from '@/src/components/ui/FieldError';
 import { FieldRow } from '@/src/components/ui/FieldRow';
 import { Section } from '@/src/components/ui/Section';
-import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { TextField } from '@/src/components/ui/TextField';
 import { CONDITIONS, SIDE_EFFECTS } from '@/src/constants/content';
-import { HELPED_OPTIONS } from '@/src/constants/labels';
 import { getEffectLabel } from '@/src/lib/content/contentLabels';
 import type { SessionFormErrors, ValidatedField } from '@/src/lib/sessions/validateSessionForm';
 import { MAX_AMOUNT_LENGTH, MAX_SESSION_NOTES_LENGTH, type Method } from '@/src/types/session';
 import type { SessionForm } from '@/src/types/sessionDraft';
 
 import { ConditionsField } from './ConditionsField';
+import { HelpedField } from './HelpedField';
 import { StartTimeField } from './StartTimeField';
 
-const HELPED_ANSWERS = [...HELPED_OPTIONS, { value: null, label: 'Too soon to tell' }];
 const AMOUNT_EXAMPLES: Record<Method, string> = {
   'flower-smoke': 'e.g. 0.3 g',
   vape: 'e.g. 3 puffs',
@@ -48,15 +45,11 @@ export function SessionFields({
   const selectedConditions = CONDITIONS.filter(({ id }) => form.conditionIds.includes(id));
   const helpedField = (
     <View ref={registerField('helped')}>
-      <Section title="Did it help?">
-        <SegmentedControl<SessionForm['helped']>
-          label="Did it help?"
-          options={HELPED_ANSWERS}
-          value={form.helped}
-          onChange={(helped) => onChange({ helped })}
-        />
-        <FieldError message={errors.helped} />
-      </Section>
+      <HelpedField
+        helped={form.helped}
+        error={errors.helped}
+        onChange={(helped) => onChange({ helped })}
+      />
     </View>
   );
 

@@ -21,7 +21,7 @@ export function DataSettings(): ReactElement {
             ? `Last backup ${formatFullDate(getTimestampDate(lastBackupAt))}`
             : 'No backup yet'
         }
-        icon="download"
+        icon="archive"
         routeName="Backup"
       />
       <LinkRow title="Restore from a backup" icon="refresh" routeName="Restore" />

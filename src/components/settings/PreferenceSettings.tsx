@@ -43,7 +43,7 @@ export function PreferenceSettings(): ReactElement {
       <SwitchRow
         title="Haptics"
         subtitle="Light taps you can feel"
-        leading={<IconTile icon="pulse" tone="info" />}
+        leading={<IconTile icon="phone-portrait" tone="info" />}
         isOn={hapticsEnabled}
         onChange={(isOn) => updateSettings({ hapticsEnabled: isOn })}
       />

@@ -65,9 +65,12 @@ export function WhatHelpsCard({ row, onPress }: Props): ReactElement {
       aria-label={label}
       accessibilityHint="Opens these sessions"
       onPress={() => onPress()}
-      className={`${CARD_CLASS} gap-3 p-4`}
+      className={`${CARD_CLASS} p-4`}
     >
-      {content}
+      {/* `label` covers the content, whose accessible views would be extra TalkBack stops. */}
+      <View aria-hidden className="gap-3">
+        {content}
+      </View>
     </Touchable>
   );
 }

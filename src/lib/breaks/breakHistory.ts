@@ -14,12 +14,12 @@ export function listPastBreaks(breaks: ToleranceBreak[]): ToleranceBreak[] {
     );
 }
 
-/** `Nov 9 – Nov 18, 2026`, or `Planned for Jan 20, 2027` for a break that has no days. */
+/** `Nov 9 to Nov 18, 2026`, or `Planned for Jan 20, 2027` for a break that has no days. */
 export function formatBreakDates(toleranceBreak: ToleranceBreak, today: string): string {
   const range = getBreakRange(toleranceBreak, today);
   if (!range) return `Planned for ${formatFullDate(toleranceBreak.startDate)}`;
 
   const { startDate, endDate } = range;
   if (startDate === endDate) return formatFullDate(startDate);
-  return `${formatCompactDate(startDate, endDate)} – ${formatFullDate(endDate)}`;
+  return `${formatCompactDate(startDate, endDate)} to ${formatFullDate(endDate)}`;
 }

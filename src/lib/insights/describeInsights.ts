@@ -46,6 +46,9 @@ function appendEarlyNote(sentence: string, evidence: EvidenceLevel, dayCount: nu
 export function describeTrend(trend: TrendPoint[], today: string): string {
   const latest = trend.at(-1);
   if (!latest) return NO_CHECK_INS_MESSAGE;
+  if (trend.length === 1) {
+    return `One check-in: ${latest.severity} out of ${MAX_SEVERITY} on ${formatShortDate(latest.date)}.`;
+  }
   const average = `${formatMean(latest.movingAverage)} out of ${MAX_SEVERITY}`;
   return latest.date === today
     ? `The 7-day average is ${average}.`

@@ -22,11 +22,18 @@ export function formatProductPotency(product: ProductValues, unitsPct: boolean):
   return joinDetails(listPotencyDetails(product, unitsPct));
 }
 
+/** Like `formatProductPotency`, with no line break within a value. */
+export function formatNonBreakingPotency(product: ProductValues, unitsPct: boolean): string {
+  return joinDetails(
+    listPotencyDetails(product, unitsPct).map((detail) => detail.replace(/ /g, NO_BREAK_SPACE)),
+  );
+}
+
 /** `Sativa · THC 6.2% · CBD 9.8%`, with no line break within a value; empty when nothing is known. */
 export function formatProductDetails(product: ProductValues, unitsPct: boolean): string {
   return joinDetails([
     product.type !== 'unknown' && PRODUCT_TYPE_LABELS[product.type],
-    ...listPotencyDetails(product, unitsPct).map((detail) => detail.replace(/ /g, NO_BREAK_SPACE)),
+    formatNonBreakingPotency(product, unitsPct),
   ]);
 }
 

@@ -20,7 +20,7 @@ export function ReportScreen(): ReactElement {
 
   return (
     <StackScreen
-      title="Provider report"
+      title="Report for your provider"
       scrollRef={scrollRef}
       footer={
         <>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { CrisisLineStep } from '@/src/components/onboarding/CrisisLineStep';
 import { EmergencyCardStep } from '@/src/components/onboarding/EmergencyCardStep';
@@ -14,19 +14,19 @@ import { updateSettings } from '@/src/stores/settingsStore';
 const STEPS = [WelcomeStep, CrisisLineStep, ReminderStep, EmergencyCardStep];
 
 /** Each step stores its answers as they are given, so an interrupted setup loses none. */
-export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
-  const [stepIndex, setStepIndex] = useState(0);
+export function OnboardingScreen({ navigation, route }: ScreenProps<'Onboarding'>): ReactElement {
+  const stepIndex = route.params?.stepIndex ?? 0;
   const Step = STEPS[stepIndex] ?? WelcomeStep;
   const isFirstStep = stepIndex === 0;
   const isLastStep = stepIndex === STEPS.length - 1;
 
   function goBack(): void {
-    setStepIndex(stepIndex - 1);
+    navigation.setParams({ stepIndex: stepIndex - 1 });
   }
 
   function goForward(): void {
     if (isLastStep) updateSettings({ onboarded: true });
-    else setStepIndex(stepIndex + 1);
+    else navigation.setParams({ stepIndex: stepIndex + 1 });
   }
 
   useAndroidBack(goBack, !isFirstStep);

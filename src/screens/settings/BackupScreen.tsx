@@ -22,7 +22,11 @@ export function BackupScreen(): ReactElement {
   const sessionCount = useSessions().length;
 
   return (
-    <StackScreen title="Backup" scrollRef={scrollRef} footer={<BackupFooter form={form} />}>
+    <StackScreen
+      title="Back up and export"
+      scrollRef={scrollRef}
+      footer={<BackupFooter form={form} />}
+    >
       <BackupFields form={form}>
         <LastBackupCard />
       </BackupFields>
@@ -31,7 +35,7 @@ export function BackupScreen(): ReactElement {
           <ListRow
             title="Restore from a backup"
             subtitle="Adds what this phone is missing"
-            leading={<IconTile icon="download" tone="info" />}
+            leading={<IconTile icon="refresh" />}
             onPress={() => navigation.navigate('Restore')}
           />
         </RowGroup>

@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { BreakRow } from '@/src/components/breaks/BreakRow';
 import { ToolCardGrid } from '@/src/components/coping/ToolCardGrid';
 import { ToolRow } from '@/src/components/coping/ToolRow';
 import { CrisisHelpRow } from '@/src/components/crisisHelp/CrisisHelpRow';
 import { EmergencyCardRow } from '@/src/components/emergencyCard/EmergencyCardRow';
-import { IconTile } from '@/src/components/ui/IconTile';
-import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Section } from '@/src/components/ui/Section';
 import { TabScreen } from '@/src/components/ui/TabScreen';
@@ -20,7 +18,6 @@ function renderToolRow(tool: CopingTool): ReactElement {
 }
 
 export function CopingTab(): ReactElement {
-  const navigation = useNavigation();
   const immediateTools = listCopingTools('now');
 
   return (
@@ -35,12 +32,7 @@ export function CopingTab(): ReactElement {
       <Section title="Cravings">
         <RowGroup>
           {listCopingTools('cravings').map(renderToolRow)}
-          <ListRow
-            title="Tolerance break"
-            subtitle="Set a goal and go day by day"
-            leading={<IconTile icon="hourglass" />}
-            onPress={() => navigation.navigate('ToleranceBreak')}
-          />
+          <BreakRow />
         </RowGroup>
       </Section>
       <Section title="More support">

@@ -6,7 +6,7 @@ import { TodayCard } from '@/src/components/home/TodayCard';
 import { YesterdayCard } from '@/src/components/home/YesterdayCard';
 import { TabScreen } from '@/src/components/ui/TabScreen';
 import { formatWeekdayDate } from '@/src/lib/dates/formatDates';
-import { getGreeting } from '@/src/lib/home/getGreeting';
+import { selectGreeting } from '@/src/lib/home/selectGreeting';
 import { useNow, useToday } from '@/src/stores/clockStore';
 
 export function HomeTab(): ReactElement {
@@ -14,7 +14,7 @@ export function HomeTab(): ReactElement {
   const now = useNow();
 
   return (
-    <TabScreen title={getGreeting(now.getHours())} caption={formatWeekdayDate(today, today)}>
+    <TabScreen title={selectGreeting(now.getHours())} caption={formatWeekdayDate(today, today)}>
       <TodayCard />
       <YesterdayCard />
       <SessionsSummary />

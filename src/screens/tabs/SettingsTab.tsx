@@ -27,7 +27,6 @@ export function SettingsTab(): ReactElement {
             title="Products"
             subtitle="Correct or archive"
             icon="pricetag"
-            tone="caution"
             routeName="Products"
           />
         </RowGroup>

@@ -12,8 +12,8 @@ test('lists past breaks with the latest start first, without the active one', ()
 });
 
 test.each([
-  ['2026-12-30', 'Dec 30, 2026 – Jan 10, 2027'],
-  ['2027-01-03', 'Jan 3 – Jan 10, 2027'],
+  ['2026-12-30', 'Dec 30, 2026 to Jan 10, 2027'],
+  ['2027-01-03', 'Jan 3 to Jan 10, 2027'],
   ['2027-01-10', 'Jan 10, 2027'],
   ['2027-01-20', 'Planned for Jan 20, 2027'],
 ])('a break from %s that was ended on January 10 reads "%s"', (startDate, expectedText) => {
@@ -31,5 +31,5 @@ test('a break that was completed late ends on its last checked day', () => {
     endedAt: NOW,
   });
 
-  expect(formatBreakDates(completedBreak, TODAY)).toBe('Jan 1 – Jan 3, 2027');
+  expect(formatBreakDates(completedBreak, TODAY)).toBe('Jan 1 to Jan 3, 2027');
 });

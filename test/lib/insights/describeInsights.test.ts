@@ -14,9 +14,18 @@ test.each([
   [TODAY, 'The 7-day average is 6.3 out of 16.'],
   ['2027-01-03', 'The 7-day average was 6.3 out of 16 on Jan 3.'],
 ])('a trend that ends on %s reads "%s"', (date, expectedSentence) => {
-  expect(describeTrend([{ date, severity: 5, movingAverage: 19 / 3 }], TODAY)).toBe(
-    expectedSentence,
-  );
+  const trend = [
+    { date: '2027-01-01', severity: 7, movingAverage: 7 },
+    { date, severity: 5, movingAverage: 19 / 3 },
+  ];
+
+  expect(describeTrend(trend, TODAY)).toBe(expectedSentence);
+});
+
+test('a single check-in is not described as an average', () => {
+  const trend = [{ date: TODAY, severity: 6, movingAverage: 6 }];
+
+  expect(describeTrend(trend, TODAY)).toBe('One check-in: 6 out of 16 on Jan 10.');
 });
 
 test.each([

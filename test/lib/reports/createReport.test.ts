@@ -128,9 +128,24 @@ describe('statistics', () => {
   });
 
   test('gives the date of the last 7-day average', () => {
-    const checkIns = [createCheckInWithSeverity('2026-12-20', 6)];
+    const checkIns = [
+      createCheckInWithSeverity('2026-12-19', 4),
+      createCheckInWithSeverity('2026-12-20', 8),
+    ];
 
     expect(getText(buildReport({ checkIns }))).toContain('7-day average was 6.0 on Dec 20, 2026');
+  });
+
+  test.each([
+    [[6], 'One check-in: 6 of 16 on Jan 1, 2027.'],
+    [[6, 6], 'Mean 6.0 of 16. The'],
+    [[4, 8], 'Mean 6.0 of 16, ranging from 4 to 8. The'],
+  ])('describes the severities %j as "%s"', (severities, expectedText) => {
+    const checkIns = severities.map((severity, index) =>
+      createCheckInWithSeverity(`2027-01-0${index + 1}`, severity),
+    );
+
+    expect(getText(buildReport({ checkIns }))).toContain(expectedText);
   });
 
   test('names the averaging period of a long trend', () => {

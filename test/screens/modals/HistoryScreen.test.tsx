@@ -105,7 +105,7 @@ describe('the chosen day', () => {
   test('a session added to it starts on that day', async () => {
     const { user } = await openDay();
 
-    await user.press(getButton('Add a session'));
+    await user.press(getButton('Log a session'));
 
     expect(getButton(/^Started, .*Jan(uary)? 5/)).toBeOnTheScreen();
   });
@@ -117,7 +117,7 @@ describe('the chosen day', () => {
     });
 
     await user.press(getButton('Delete check-in'));
-    await user.press(getButton('Delete'));
+    await user.press(getButton('Delete check-in'));
     await restartApp();
 
     expect(checkInStore.getData()).toHaveLength(0);

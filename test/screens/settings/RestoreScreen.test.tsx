@@ -6,7 +6,6 @@ import { createBackupText, FAST_KDF_PARAMETERS, readBackupFixture } from '@/test
 import { createCheckIn, createSession } from '@/test/support/factories';
 import { pressButtons } from '@/test/support/gestures';
 import { nodeCipher } from '@/test/support/nodeCipher';
-import { getButton } from '@/test/support/queries';
 import { renderApp } from '@/test/support/renderApp';
 
 jest.mock('expo-crypto', () => jest.requireActual('@/test/support/expoCryptoMock').expoCryptoMock);
@@ -82,7 +81,7 @@ test('says when the restored data could not be written, and retries', async () =
   expect(services.storage.values.has('sessions/2027-01')).toBe(true);
 });
 
-test('returns to onboarding on a fresh install, with the preferences restored', async () => {
+test('continues onboarding at step 2 on a fresh install, with the preferences restored', async () => {
   const { user, services } = await renderApp({ settings: { onboarded: false } });
   services.fileSharing.nextPickedText = readBackupFixture('plain');
   await pressButtons(user, 'Restore from a backup');
@@ -90,7 +89,7 @@ test('returns to onboarding on a fresh install, with the preferences restored', 
   await pressButtons(user, 'Restore this backup');
   await pressButtons(user, 'Continue setup');
 
-  expect(getButton('Restore from a backup')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Step 2 of 4')).toBeOnTheScreen();
   expect(getJournal().settings).toMatchObject({
     theme: 'dark',
     onboarded: false,

@@ -4,6 +4,7 @@ import { formatFullDate } from '@/src/lib/dates/formatDates';
 import { listBreakRanges } from '@/src/lib/insights/breakRanges';
 import { computeClusterMeans } from '@/src/lib/insights/computeClusterMeans';
 import type { Insights } from '@/src/lib/insights/computeInsights';
+import type { TrendPoint } from '@/src/lib/insights/computeTrend';
 import { summarizeDays } from '@/src/lib/insights/dayGroups';
 import { formatMean } from '@/src/lib/insights/describeInsights';
 import { getTrackedRange } from '@/src/lib/insights/selectRecords';
@@ -24,17 +25,25 @@ import type { ReportData } from '@/src/lib/reports/reportData';
 import { formatCount, formatInteger } from '@/src/lib/text/formatNumbers';
 import { CLUSTER_IDS, MAX_SEVERITY } from '@/src/types/checkIn';
 
+function describeSeverity({ trend, meanSeverity }: Insights, latestPoint: TrendPoint): string {
+  const latestDate = formatFullDate(latestPoint.date);
+  if (trend.length === 1) {
+    return `One check-in: ${latestPoint.severity} of ${MAX_SEVERITY} on ${latestDate}.`;
+  }
+  const severities = trend.map(({ severity }) => severity);
+  const minSeverity = Math.min(...severities);
+  const maxSeverity = Math.max(...severities);
+  const extent = minSeverity < maxSeverity ? `, ranging from ${minSeverity} to ${maxSeverity}` : '';
+  return `Mean ${formatMean(meanSeverity)} of ${MAX_SEVERITY}${extent}. The 7-day average was ${formatMean(latestPoint.movingAverage)} on ${latestDate}.`;
+}
+
 export function renderTrendSection(data: ReportData, insights: Insights): Markup | null {
-  const { days, breaks, range, today, isIncluded } = data;
+  const { breaks, range, today, isIncluded } = data;
   const latestPoint = insights.trend.at(-1);
   if (!isIncluded('symptoms') || !latestPoint) return null;
 
-  const severities = days.map(({ severity }) => severity);
-  const extent = `${Math.min(...severities)} to ${Math.max(...severities)}`;
   return renderCard('Symptom severity', [
-    renderParagraph(
-      `Mean ${formatMean(insights.meanSeverity)} of ${MAX_SEVERITY}, ranging from ${extent}. The 7-day average was ${formatMean(latestPoint.movingAverage)} on ${formatFullDate(latestPoint.date)}.`,
-    ),
+    renderParagraph(describeSeverity(insights, latestPoint)),
     renderTrendChart(insights.trend, range, listBreakRanges(breaks, range, today)),
     renderNote(
       `Severity is the sum of four self-ratings of 0 to 4, not a validated scale. ${CORRELATION_NOTE}.`,

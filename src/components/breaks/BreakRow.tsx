@@ -40,7 +40,7 @@ function ProgressTile({ activeBreak }: { activeBreak: ToleranceBreak }): ReactEl
   );
 }
 
-export function BreakHomeRow(): ReactElement {
+export function BreakRow(): ReactElement {
   const navigation = useNavigation();
   const activeBreak = useActiveBreak();
   const today = useToday();

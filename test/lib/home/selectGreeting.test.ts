@@ -1,4 +1,4 @@
-import { getGreeting } from '@/src/lib/home/getGreeting';
+import { selectGreeting } from '@/src/lib/home/selectGreeting';
 
 test.each([
   [3, 'Hello'],
@@ -6,5 +6,5 @@ test.each([
   [12, 'Good afternoon'],
   [17, 'Good evening'],
 ])('hour %i is greeted with "%s"', (hour, greeting) => {
-  expect(getGreeting(hour)).toBe(greeting);
+  expect(selectGreeting(hour)).toBe(greeting);
 });
