@@ -83,3 +83,12 @@ test.each(['Said "no", twice', 'Line 1\r\nLine 2', 'Café 😴', '1/2 gummy'])(
     expect((await createSessionRow({ notes })).Notes).toBe(notes);
   },
 );
+
+test('writes each row of a long export once, in order', async () => {
+  const amounts = Array.from({ length: 250 }, (_, index) => `${index} g`);
+  const sessions = amounts.map((amount) => createSession({ amount }));
+
+  const rows = parseRows(await createSessionsCsv({ sessions, products: [] }));
+
+  expect(rows.map((row) => row.Amount)).toEqual(amounts);
+});
