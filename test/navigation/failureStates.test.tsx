@@ -131,3 +131,19 @@ describe('a failed write', () => {
     expect(screen.queryByText(WRITE_FAILURE_NOTICE)).not.toBeOnTheScreen();
   });
 });
+
+test.each([
+  ['is shown once the session is stored', undefined, 1],
+  ['is not shown while writes fail', 'write-error', 0],
+])('"Session saved" %s', async (_description, storage, expectedCount) => {
+  const { user } = await renderApp({
+    journal: { sessions: [createSession()] },
+    fakeOptions: { storage },
+  });
+  await user.press(getButton(/^Same as last/));
+  await user.press(screen.getByRole('radio', { name: 'A lot' }));
+
+  await user.press(getButton('Save session'));
+
+  expect(screen.queryAllByText('Session saved')).toHaveLength(expectedCount);
+});

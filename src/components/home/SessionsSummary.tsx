@@ -7,7 +7,7 @@ import { findSessionToRate } from '@/src/lib/home/findSessionToRate';
 import { findLatestSession } from '@/src/lib/sessions/findLatestSession';
 import { useToday } from '@/src/stores/clockStore';
 import { rateSession, useSessions } from '@/src/stores/sessionStore';
-import { showToast } from '@/src/stores/toastStore';
+import { showSavedToast } from '@/src/stores/showSavedToast';
 import type { Session } from '@/src/types/session';
 
 import { RecentSessionCard } from './RecentSessionCard';
@@ -29,7 +29,7 @@ export function SessionsSummary(): ReactElement {
   function saveRating(session: Session, helped: number): void {
     setRatedSessionId(session.id);
     rateSession(session, helped);
-    showToast('Rating saved');
+    showSavedToast('Rating saved');
   }
 
   return (

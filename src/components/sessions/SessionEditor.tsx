@@ -18,7 +18,7 @@ import { useNow } from '@/src/stores/clockStore';
 import { commitSession } from '@/src/stores/commitSession';
 import { getDraftId } from '@/src/stores/sessionDraftStore';
 import { useSessions } from '@/src/stores/sessionStore';
-import { showToast } from '@/src/stores/toastStore';
+import { showSavedToast } from '@/src/stores/showSavedToast';
 import type { Session } from '@/src/types/session';
 
 import { SessionFields } from './SessionFields';
@@ -57,7 +57,7 @@ export function SessionEditor({ title, source }: Props): ReactElement {
     }
     commitSession(session, result.values, result.productValues);
     playHaptic('save');
-    showToast('Session saved');
+    showSavedToast('Session saved');
     closeEditor();
   }
 
