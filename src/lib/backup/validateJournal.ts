@@ -1,5 +1,5 @@
 import { asyncLoop } from '@noble/hashes/utils.js';
-import type * as z from 'zod/mini';
+import * as z from 'zod/mini';
 
 import { EMPTY_JOURNAL, journalSchema, type Journal, type StoreName } from '@/src/types/journal';
 
@@ -41,12 +41,14 @@ async function validateRecords(
 ): Promise<ValidationResult<unknown[]>> {
   if (!Array.isArray(input)) return { data: [], invalidValues: [input] };
 
+  // A compiled schema gives the same results several times faster.
+  const compiledSchema = z.compile(schema);
   const result: ValidationResult<unknown[]> = { data: [], invalidValues: [] };
   const ids = new Set<string>();
   const dates = new Set<string | undefined>();
 
   await asyncLoop(input.length, TIME_SLICE_MS, (index) => {
-    const record = schema.safeParse(input[index]).data;
+    const record = compiledSchema.safeParse(input[index]).data;
     if (!record || ids.has(record.id) || dates.has(record.date)) {
       result.invalidValues.push(input[index]);
       return;
