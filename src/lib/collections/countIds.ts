@@ -10,16 +10,20 @@ export type IdCounter = {
 export function createIdCounter(): IdCounter {
   const entryById = new Map<string, IdCount>();
 
-  function addId(id: string, index: number, ids: string[]): void {
-    const isRepeated = index > 0 && ids.indexOf(id) < index;
-    if (isRepeated) return;
-    const entry = entryById.get(id);
-    if (entry) entry.count += 1;
-    else entryById.set(id, { id, count: 1 });
+  function addIds(ids: string[]): void {
+    // Without a JIT, an indexed loop takes half the time of `forEach` or `for…of`.
+    for (let index = 0; index < ids.length; index += 1) {
+      const id = ids[index] as string;
+      const isRepeated = index > 0 && ids.indexOf(id) < index;
+      if (isRepeated) continue;
+      const entry = entryById.get(id);
+      if (entry) entry.count += 1;
+      else entryById.set(id, { id, count: 1 });
+    }
   }
 
   return {
-    addIds: (ids) => ids.forEach(addId),
+    addIds,
     listCounts: () =>
       [...entryById.values()].sort(
         (first, second) => second.count - first.count || (first.id < second.id ? -1 : 1),

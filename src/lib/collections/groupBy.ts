@@ -1,11 +1,11 @@
 /** Groups `items` by key, keeping the order of first occurrence. Hermes has no `Map.groupBy`. */
 export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
+  items.forEach((item) => {
     const key = getKey(item);
     const group = groups.get(key);
     if (group) group.push(item);
     else groups.set(key, [item]);
-  }
+  });
   return groups;
 }

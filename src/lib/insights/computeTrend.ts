@@ -1,5 +1,3 @@
-import { computeMean } from '@/src/lib/collections/computeMean';
-
 import type { RatedDay } from './selectRecords';
 
 export const MOVING_AVERAGE_DAY_COUNT = 7;
@@ -11,11 +9,19 @@ export type TrendPoint = { date: string; severity: number; movingAverage: number
  * mean of the rated days among the 7 calendar days that end on `date`: a missed day is not a zero.
  */
 export function computeTrend(days: RatedDay[]): TrendPoint[] {
-  let windowDays: RatedDay[] = [];
+  const windowDays: RatedDay[] = [];
+  let severitySum = 0;
   return days.map((day) => {
-    const minDayIndex = day.dayIndex - MOVING_AVERAGE_DAY_COUNT + 1;
-    windowDays = windowDays.filter(({ dayIndex }) => dayIndex >= minDayIndex).concat(day);
-    const movingAverage = computeMean(windowDays, ({ severity }) => severity);
-    return { date: day.date, severity: day.severity, movingAverage };
+    windowDays.push(day);
+    severitySum += day.severity;
+    while (windowDays[0] && windowDays[0].dayIndex <= day.dayIndex - MOVING_AVERAGE_DAY_COUNT) {
+      severitySum -= windowDays[0].severity;
+      windowDays.shift();
+    }
+    return {
+      date: day.date,
+      severity: day.severity,
+      movingAverage: severitySum / windowDays.length,
+    };
   });
 }

@@ -27,10 +27,12 @@ export function tallySessions(
 ): Map<string, Map<string, Tally>> {
   const talliesByCondition = new Map(conditionIds.map((id) => [id, new Map<string, Tally>()]));
   sessions.forEach((session) => {
-    session.conditionIds.forEach((conditionId, index, ids) => {
+    const ids = session.conditionIds;
+    for (let index = 0; index < ids.length; index += 1) {
+      const conditionId = ids[index] as string;
       const tallyByKey = talliesByCondition.get(conditionId);
       const isRepeated = index > 0 && ids.indexOf(conditionId) < index;
-      if (!tallyByKey || isRepeated) return;
+      if (!tallyByKey || isRepeated) continue;
       const key = getRowKey(session);
       let tally = tallyByKey.get(key);
       if (!tally) {
@@ -38,7 +40,7 @@ export function tallySessions(
         tallyByKey.set(key, tally);
       }
       addSession(tally, session);
-    });
+    }
   });
   return talliesByCondition;
 }
