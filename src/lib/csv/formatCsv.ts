@@ -1,18 +1,13 @@
 import { asyncLoop } from '@noble/hashes/utils.js';
-import Papa from 'papaparse';
+import { csvFormatRow } from 'd3-dsv';
 
 import { TIME_SLICE_MS } from '@/src/lib/backup/timeSlice';
 
 /** Without it, Excel reads UTF-8 as a legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_BREAK = '\r\n';
-/** Papa compiles its options on every call, so rows go to it in batches. */
-const BATCH_ROW_COUNT = 100;
 
-/**
- * Text that a spreadsheet would evaluate as a formula, or convert to a date (an amount of `1/2` or
- * `2-3`). Papa's default pattern misses a formula that contains a line break.
- */
+/** Text that a spreadsheet would evaluate as a formula, or convert to a date (`1/2` or `2-3`). */
 const ESCAPED_TEXT_PATTERN = /^[\t\r]|^\s*[=+\-@]|^\s*\d+[/-]\d+\s*$/;
 
 type CsvCell = string | number | null | undefined;
@@ -20,16 +15,18 @@ export type CsvColumn<Item> = [header: string, getCell: (item: Item) => CsvCell]
 
 /** Returns RFC 4180 CSV with a header and one row per item. It yields to the event loop. */
 export async function formatCsv<Item>(items: Item[], columns: CsvColumn<Item>[]): Promise<string> {
-  const batches = [formatRows([columns.map(([header]) => header)])];
-  await asyncLoop(Math.ceil(items.length / BATCH_ROW_COUNT), TIME_SLICE_MS, (batchIndex) => {
-    const batch = items.slice(batchIndex * BATCH_ROW_COUNT, (batchIndex + 1) * BATCH_ROW_COUNT);
-    batches.push(formatRows(batch.map((item) => columns.map(([, getCell]) => getCell(item)))));
+  const cellGetters = columns.map(([, getCell]) => getCell);
+  const lines = [csvFormatRow(columns.map(([header]) => header))];
+  await asyncLoop(items.length, TIME_SLICE_MS, (index) => {
+    const item = items[index] as Item;
+    lines.push(csvFormatRow(cellGetters.map((getCell) => formatCell(getCell(item)))));
   });
-  return BYTE_ORDER_MARK + batches.join(LINE_BREAK) + LINE_BREAK;
+  return BYTE_ORDER_MARK + lines.join(LINE_BREAK) + LINE_BREAK;
 }
 
-function formatRows(rows: CsvCell[][]): string {
-  return Papa.unparse(rows, { newline: LINE_BREAK, escapeFormulae: ESCAPED_TEXT_PATTERN });
+function formatCell(cell: CsvCell): string {
+  if (typeof cell !== 'string') return String(cell ?? '');
+  return ESCAPED_TEXT_PATTERN.test(cell) ? `'${cell}` : cell;
 }
 
 export function formatBooleanCell(value: boolean): string {
