@@ -18,11 +18,12 @@ import { useStorageStatusStore } from './storageStatusStore';
 /** Takes the journal from memory, so it includes unwritten changes and works after a failed load. */
 export async function collectBackup(storage: KeyValueStorage): Promise<Backup> {
   const { quarantine, isComplete } = await readQuarantine(storage);
+  const { loadStatus, unstoredQuarantine } = useStorageStatusStore.getState();
   return {
     createdAt: toTimestamp(new Date()),
-    isPartial: !isComplete || useStorageStatusStore.getState().loadStatus !== 'ready',
+    isPartial: !isComplete || loadStatus !== 'ready',
     journal: getJournal(),
-    quarantine,
+    quarantine: { ...quarantine, ...unstoredQuarantine },
   };
 }
 

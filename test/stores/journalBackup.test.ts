@@ -125,6 +125,25 @@ test('a backup is partial if a quarantined value cannot be read', async () => {
   expect((await collectBackup(storage)).isPartial).toBe(true);
 });
 
+test.each([
+  ['a corrupt value', '{"formatVersion":1,"data":[{"id":"a","notes":"Cut o'],
+  ['a value in a newer format', '{"formatVersion":2,"data":[]}'],
+])('%s survives a failed load, export, delete-all and restore', async (_name, value) => {
+  const storage = await openStorage();
+  storage.values.set('sessions/2026-04', value);
+  storage.values.set('checkIns/2026-04', '{"formatVersion":3}');
+  await reopenJournal(storage);
+
+  const text = await exportText(storage);
+  await eraseJournal();
+  await restoreBackup(storage, await parseValidBackup(text));
+
+  expect([...storage.values]).toContainEqual([
+    expect.stringMatching(/^quarantine\/.+\/sessions\/2026-04$/),
+    value,
+  ]);
+});
+
 test('a backup after a failed load reads no journal key again', async () => {
   const storage = await openStorage({ sessions: [createSession()] }, { storage: 'read-error' });
   const getItem = jest.spyOn(storage, 'getItem');

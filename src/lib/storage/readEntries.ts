@@ -1,3 +1,5 @@
+import type { Quarantine } from '@/src/types/backup';
+
 import { decodeEnvelope } from './envelope';
 import type { KeyValueStorage, StorageEntries } from './keyValueStorage';
 import { QUARANTINE_KEY_PREFIX } from './storageKeys';
@@ -9,8 +11,10 @@ export type ReadResult = {
   status: ReadStatus;
   /** Every value that could be read, whatever the status. */
   entries: StorageEntries;
-  /** Keys whose values are corrupt. With status `ready`, each has a copy in quarantine. */
+  /** Keys whose values are corrupt. */
   corruptKeys: string[];
+  /** The raw values that are corrupt or in a newer format. Only status `ready` stores them. */
+  quarantine: Quarantine;
   /** Keys that exist and are absent from `entries`, or null if the keys could not be listed. */
   unreadableKeys: string[] | null;
 };
@@ -25,11 +29,15 @@ export async function readEntries(
   isValidEntry: (key: string, data: unknown) => boolean,
 ): Promise<ReadResult> {
   const entries = new Map<string, unknown>();
+  const corruptKeys: string[] = [];
+  const quarantine: Quarantine = {};
   const allKeys = await storage.getAllKeys().catch(() => null);
-  if (!allKeys) return { status: 'readFailed', entries, corruptKeys: [], unreadableKeys: null };
+  if (!allKeys) {
+    return { status: 'readFailed', entries, corruptKeys, quarantine, unreadableKeys: null };
+  }
 
   const keys = allKeys.filter((key) => !key.startsWith(QUARANTINE_KEY_PREFIX)).sort();
-  const corruptValueByKey = new Map<string, string>();
+  const quarantineKeyPrefix = `${QUARANTINE_KEY_PREFIX}${new Date().toISOString()}/`;
   const failedKeys: string[] = [];
   const newerKeys: string[] = [];
 
@@ -40,31 +48,25 @@ export async function readEntries(
     const data = result.status === 'valid' ? result.data : undefined;
     if (result.status === 'newerFormat') newerKeys.push(key);
     else if (isValidEntry(key, data)) entries.set(key, data);
-    else corruptValueByKey.set(key, value);
+    else corruptKeys.push(key);
+    if (!entries.has(key)) quarantine[quarantineKeyPrefix + key] = value;
   }
 
   async function resolveStatus(): Promise<ReadStatus> {
     if (newerKeys.length > 0) return 'newerFormat';
     if (failedKeys.length > 0) return 'readFailed';
-    return (await copyToQuarantine(storage, corruptValueByKey)) ? 'ready' : 'readFailed';
+    return (await storeValues(storage, quarantine)) ? 'ready' : 'readFailed';
   }
 
   await Promise.all(keys.map((key) => readEntry(key).catch(() => failedKeys.push(key))));
-  const corruptKeys = [...corruptValueByKey.keys()];
   const unreadableKeys = [...failedKeys, ...newerKeys, ...corruptKeys];
-  return { status: await resolveStatus(), entries, corruptKeys, unreadableKeys };
+  return { status: await resolveStatus(), entries, corruptKeys, quarantine, unreadableKeys };
 }
 
-/** Returns true if every value was copied. */
-async function copyToQuarantine(
-  storage: KeyValueStorage,
-  valueByKey: Map<string, string>,
-): Promise<boolean> {
-  const timestamp = new Date().toISOString();
+/** Returns true if every value was stored. */
+async function storeValues(storage: KeyValueStorage, valueByKey: Quarantine): Promise<boolean> {
   const results = await Promise.allSettled(
-    [...valueByKey].map(([key, value]) =>
-      storage.setItem(`${QUARANTINE_KEY_PREFIX}${timestamp}/${key}`, value),
-    ),
+    Object.entries(valueByKey).map(([key, value]) => storage.setItem(key, value)),
   );
   return results.every((result) => result.status === 'fulfilled');
 }

@@ -28,9 +28,10 @@ export async function openJournal(storage: KeyValueStorage): Promise<void> {
   const openedConnection: Connection = { storage, writer: null };
   connection = openedConnection;
 
-  const { status, entries, corruptKeys, unreadableKeys } = await readEntries(storage, isValidEntry);
+  const readResult = await readEntries(storage, isValidEntry);
   if (connection !== openedConnection) return;
 
+  const { status, entries, corruptKeys, quarantine, unreadableKeys } = readResult;
   const storedEntries = hydrateStores(entries);
   // Unreadable settings may have had the lock on, and they belonged to an onboarded user.
   if (unreadableKeys?.includes(settingsStore.name) ?? true) {
@@ -43,6 +44,7 @@ export async function openJournal(storage: KeyValueStorage): Promise<void> {
   useStorageStatusStore.setState({
     loadStatus: status,
     quarantinedKeys: status === 'ready' ? corruptKeys : [],
+    unstoredQuarantine: status === 'ready' ? {} : quarantine,
   });
   await flushJournal();
 }
