@@ -25,6 +25,21 @@ test('a check-in answered with double taps appears on Home and in History', asyn
   await expect(getButton(/Mood low · Slept 5\.5 hours\s+Crowds/)).toBeVisible();
 });
 
+test('a double tap on Clear answer clears the mood and nothing else', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/check-in?scenario=empty');
+  for (const name of [/^Moderately,/, /^A little,/, /^Quite a bit,/, /^Not at all,/, /^Low/]) {
+    await page.getByRole('radio', { name }).click();
+  }
+  await page.getByRole('radio', { name: '5 hours' }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('button', { name: 'Clear answer' }).dblclick({ delay: 60 });
+
+  await expect(page.getByRole('progressbar', { name: 'Step 5 of 8' })).toBeVisible();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+});
+
 test('a double tap that closes a dialog does not press Next beneath it', async ({ page }) => {
   await openApp(page, '/check-in?scenario=empty');
   await page.getByRole('button', { name: /^Call the/ }).click();

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/src/components/ui/RowGroup';
-import { Section } from '@/src/components/ui/Section';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { SLEEP_QUALITY_LABELS } from '@/src/constants/labels';
 import { listRatingOptions } from '@/src/lib/checkIns/listRatingOptions';
@@ -10,6 +9,7 @@ import type { CheckInAnswers } from '@/src/types/checkIn';
 
 import { OptionGrid } from './OptionGrid';
 import { SleepHoursPicker } from './SleepHoursPicker';
+import { SleepQuestion } from './SleepQuestion';
 
 /** With one word on each line, the five options fit in one row on a narrow phone. */
 const QUALITY_OPTIONS = listRatingOptions(SLEEP_QUALITY_LABELS).map((option) => ({
@@ -21,14 +21,22 @@ type Props = { answers: CheckInAnswers; onChange: (changes: Partial<CheckInAnswe
 
 export function SleepStep({ answers, onChange }: Props): ReactElement {
   return (
-    <View className="gap-3">
-      <Section title="Hours slept">
+    <View className="gap-4">
+      <SleepQuestion
+        title="Hours slept"
+        answer={answers.sleepHours}
+        onClear={() => onChange({ sleepHours: null })}
+      >
         <SleepHoursPicker
           value={answers.sleepHours}
           onChange={(sleepHours) => onChange({ sleepHours })}
         />
-      </Section>
-      <Section title="Sleep quality">
+      </SleepQuestion>
+      <SleepQuestion
+        title="Sleep quality"
+        answer={answers.sleepQuality}
+        onClear={() => onChange({ sleepQuality: null })}
+      >
         <OptionGrid
           label="Sleep quality"
           options={QUALITY_OPTIONS}
@@ -36,7 +44,7 @@ export function SleepStep({ answers, onChange }: Props): ReactElement {
           onChange={(sleepQuality) => onChange({ sleepQuality })}
           cellClass="min-w-14 grow"
         />
-      </Section>
+      </SleepQuestion>
       <RowGroup>
         <SwitchRow
           title="Had nightmares"

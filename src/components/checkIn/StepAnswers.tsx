@@ -33,6 +33,7 @@ export function StepAnswers({ steps, answers, isDense, onChange }: Props): React
           value={answers.mood}
           isDense={isDense}
           onSelect={(mood) => selectAnswer({ mood })}
+          onClear={() => onChange({ mood: null })}
         />
       );
     case 'sleep':

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/src/components/ui/Text';
 import { STEP_TEXTS } from '@/src/constants/checkInSteps';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
-import { formatStepNumber, getStepId } from '@/src/lib/checkIns/checkInSteps';
+import { formatStepNumber, getStepId, isOptionalStep } from '@/src/lib/checkIns/checkInSteps';
 import { joinDetails } from '@/src/lib/text/joinDetails';
 
 type Props = { stepIndex: number; isToday: boolean; isDense: boolean };
@@ -17,7 +17,7 @@ export function StepQuestion({ stepIndex, isToday, isDense }: Props): ReactEleme
   return (
     <View className={isDense ? 'gap-0.5 pb-2' : 'gap-1.5 pb-4 pt-1'}>
       <Text variant="overline" color="primary">
-        {joinDetails([stepNumber, label])}
+        {joinDetails([stepNumber, label, isOptionalStep(stepIndex) && 'Optional'])}
       </Text>
       <Text role="heading" variant={isDense ? 'section' : 'heading'}>
         {question}

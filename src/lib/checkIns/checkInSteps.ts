@@ -16,6 +16,10 @@ export function formatStepNumber(stepIndex: number): string {
   return `Step ${stepIndex + 1} of ${CHECK_IN_STEP_IDS.length}`;
 }
 
+export function isOptionalStep(stepIndex: number): boolean {
+  return stepIndex >= CLUSTER_IDS.length && stepIndex < REVIEW_STEP_INDEX;
+}
+
 /** Returns false on the step of an unrated cluster. Every other question is optional. */
 export function canAdvanceFromStep(answers: CheckInAnswers, stepIndex: number): boolean {
   const clusterId = CLUSTER_IDS[stepIndex];
