@@ -6,7 +6,7 @@ import { confirmDestructiveAction } from '@/src/stores/dialogStore';
 import { useProducts } from '@/src/stores/productStore';
 import { discardSessionDraft } from '@/src/stores/sessionDraftStore';
 import { sessionStore } from '@/src/stores/sessionStore';
-import { showToast } from '@/src/stores/toastStore';
+import { showSavedToast } from '@/src/stores/showSavedToast';
 import type { Session } from '@/src/types/session';
 
 /** Returns a function that asks, deletes a session with its draft, and resolves to true if it did. */
@@ -17,19 +17,19 @@ export function useDeleteSession(): (session: Session) => Promise<boolean> {
   return async (session) => {
     const product = products.find(({ id }) => id === session.productId);
     const summary = joinDetails([
-      product && getProductName(product),
       formatStartTime(session.startedAt, today),
+      product && getProductName(product),
     ]);
     const isConfirmed = await confirmDestructiveAction({
       title: 'Delete this session?',
-      message: `${summary}\nIts effects, rating and notes are deleted with it. This can’t be undone.`,
+      message: `${summary}\nIts effects, rating and notes will be gone for good.`,
       confirmLabel: 'Delete session',
     });
     if (!isConfirmed) return false;
 
     sessionStore.removeRecord(session);
     discardSessionDraft(session.id);
-    showToast('Session deleted');
+    showSavedToast('Session deleted');
     return true;
   };
 }

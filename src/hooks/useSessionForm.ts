@@ -11,7 +11,7 @@ import {
   useSessionDraft,
 } from '@/src/stores/sessionDraftStore';
 import { useSessions } from '@/src/stores/sessionStore';
-import { showToast } from '@/src/stores/toastStore';
+import { showSavedToast } from '@/src/stores/showSavedToast';
 import type { SessionForm } from '@/src/types/sessionDraft';
 
 type SessionFormState = {
@@ -40,7 +40,7 @@ export function useSessionForm(source: SessionSource): SessionFormState {
         const draft = findSessionDraft(draftId);
         if (!draft) return;
         if (isSameForm(draft.form, baseForm)) discardSessionDraft(draftId);
-        else showToast('Kept as a draft. You can finish it later.');
+        else showSavedToast('Kept as a draft. You can finish it later.');
       }),
     [navigation, draftId, baseForm],
   );

@@ -4,7 +4,7 @@ import { Button } from '@/src/components/ui/Button';
 import { formatFullDate } from '@/src/lib/dates/formatDates';
 import { checkInStore } from '@/src/stores/checkInStore';
 import { confirmDestructiveAction } from '@/src/stores/dialogStore';
-import { showToast } from '@/src/stores/toastStore';
+import { showSavedToast } from '@/src/stores/showSavedToast';
 import type { CheckIn } from '@/src/types/checkIn';
 
 export function DeleteCheckInButton({ checkIn }: { checkIn: CheckIn }): ReactElement {
@@ -16,7 +16,7 @@ export function DeleteCheckInButton({ checkIn }: { checkIn: CheckIn }): ReactEle
     });
     if (!isConfirmed) return;
     checkInStore.removeRecord(checkIn);
-    showToast('Check-in deleted');
+    showSavedToast('Check-in deleted');
   }
 
   return <Button label="Delete check-in" variant="danger" onPress={() => void deleteCheckIn()} />;

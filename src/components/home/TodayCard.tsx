@@ -9,6 +9,7 @@ import { Waves } from '@/src/components/ui/Waves';
 import { describeCheckInStatus } from '@/src/lib/home/describeCheckInStatus';
 import { useCheckIn } from '@/src/stores/checkInStore';
 import { useToday } from '@/src/stores/clockStore';
+import { useStorageStatusStore } from '@/src/stores/storageStatusStore';
 
 const OPEN_STYLE = { containerClass: 'bg-primary', color: 'onPrimary' } as const;
 const DONE_STYLE = { containerClass: 'bg-primary-container', color: 'onPrimaryContainer' } as const;
@@ -17,7 +18,8 @@ export function TodayCard(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const checkIn = useCheckIn(today);
-  const { title, message, actionLabel } = describeCheckInStatus(checkIn);
+  const hasWriteFailure = useStorageStatusStore((state) => state.hasWriteFailure);
+  const { title, message, actionLabel } = describeCheckInStatus(checkIn, hasWriteFailure);
   const isComplete = checkIn?.status === 'complete';
   const { containerClass, color } = isComplete ? DONE_STYLE : OPEN_STYLE;
 

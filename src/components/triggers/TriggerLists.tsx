@@ -7,7 +7,7 @@ import { ListRow } from '@/src/components/ui/ListRow';
 import { Notice } from '@/src/components/ui/Notice';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Section } from '@/src/components/ui/Section';
-import { showToast } from '@/src/stores/toastStore';
+import { showSavedToast } from '@/src/stores/showSavedToast';
 import { updateTrigger, useTriggers } from '@/src/stores/triggerStore';
 import type { TriggerOption } from '@/src/types/trigger';
 
@@ -25,7 +25,7 @@ export function TriggerLists(): ReactElement {
   function setArchived(trigger: TriggerOption, archived: boolean): void {
     restartGuard();
     updateTrigger(trigger, { archived });
-    showToast(`${archived ? 'Archived' : 'Restored'} “${trigger.label}”`);
+    showSavedToast(`${archived ? 'Archived' : 'Restored'} “${trigger.label}”`);
   }
 
   return (
@@ -60,6 +60,7 @@ export function TriggerLists(): ReactElement {
                     accessibilityLabel={`Restore ${trigger.label}`}
                     variant="secondary"
                     size="pill"
+                    className="ml-auto"
                     onPress={() => setArchived(trigger, false)}
                   />
                 }

@@ -6,7 +6,10 @@ import type { CheckIn } from '@/src/types/checkIn';
 type StatusText = { title: string; message: string; actionLabel: string };
 
 /** Returns Home's text for today's `checkIn`, which is undefined until it is started. */
-export function describeCheckInStatus(checkIn: CheckIn | undefined): StatusText {
+export function describeCheckInStatus(
+  checkIn: CheckIn | undefined,
+  hasWriteFailure: boolean,
+): StatusText {
   if (!checkIn) {
     return {
       title: 'No check-in today',
@@ -15,9 +18,10 @@ export function describeCheckInStatus(checkIn: CheckIn | undefined): StatusText 
     };
   }
   if (checkIn.status === 'draft') {
+    const storageStatus = hasWriteFailure ? 'Not saved yet.' : 'Your answers are saved.';
     return {
       title: 'Check-in in progress',
-      message: `${formatStepNumber(getInitialStepIndex(checkIn))}. Your answers are saved.`,
+      message: `${formatStepNumber(getInitialStepIndex(checkIn))}. ${storageStatus}`,
       actionLabel: 'Resume check-in',
     };
   }

@@ -4,7 +4,7 @@ import { TriggerLabelForm } from '@/src/components/triggers/TriggerLabelForm';
 import { TriggerLists } from '@/src/components/triggers/TriggerLists';
 import { Card } from '@/src/components/ui/Card';
 import { StackScreen } from '@/src/components/ui/StackScreen';
-import { showToast } from '@/src/stores/toastStore';
+import { showSavedToast } from '@/src/stores/showSavedToast';
 import { addTrigger } from '@/src/stores/triggerStore';
 
 export function TriggersScreen(): ReactElement {
@@ -17,7 +17,7 @@ export function TriggersScreen(): ReactElement {
           submitLabel="Add trigger"
           onSubmit={(label) => {
             addTrigger(label);
-            showToast(`Added “${label}”`);
+            showSavedToast(`Added “${label}”`);
           }}
         />
       </Card>
