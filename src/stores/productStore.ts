@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { findIdenticalProduct } from '@/src/lib/products/findIdenticalProduct';
+import { findIdenticalProduct, hasSameValues } from '@/src/lib/products/findIdenticalProduct';
 import { getProductKey } from '@/src/lib/storage/storageKeys';
 import type { Product, ProductValues } from '@/src/types/product';
 
@@ -27,6 +27,18 @@ export function updateProduct(
   changes: Partial<ProductValues & Pick<Product, 'archived'>>,
 ): void {
   productStore.saveRecord(applyRecordChanges(product, changes));
+}
+
+/**
+ * Archives every other active product that has `values`, and returns true if there was one.
+ * Unlike a merge, this changes no session and can be undone.
+ */
+export function archiveDuplicateProducts(productId: string, values: ProductValues): boolean {
+  const duplicates = productStore
+    .getData()
+    .filter((other) => other.id !== productId && !other.archived && hasSameValues(other, values));
+  for (const duplicate of duplicates) updateProduct(duplicate, { archived: true });
+  return duplicates.length > 0;
 }
 
 /** Returns the id of the product with `values`, which is created or restored if necessary. */

@@ -12,10 +12,10 @@ import { useProductForm } from '@/src/hooks/useProductForm';
 import { useScrollToField } from '@/src/hooks/useScrollToField';
 import { toProductForm } from '@/src/lib/products/productForm';
 import { formatCount } from '@/src/lib/text/formatNumbers';
-import { updateProduct } from '@/src/stores/productStore';
+import { archiveDuplicateProducts, updateProduct } from '@/src/stores/productStore';
 import { useSessions } from '@/src/stores/sessionStore';
 import { useSetting } from '@/src/stores/settingsStore';
-import { showToast } from '@/src/stores/toastStore';
+import { showSavedToast } from '@/src/stores/showSavedToast';
 import type { Product } from '@/src/types/product';
 
 import { ProductFields } from './ProductFields';
@@ -38,7 +38,11 @@ export function ProductEditor({ product }: { product: Product }): ReactElement {
     onInvalid: () => scrollToField('potency'),
     onSubmit(values) {
       updateProduct(product, { ...values, archived: isArchived });
-      showToast(isArchived && !product.archived ? 'Product archived' : 'Product saved');
+      if (!isArchived && archiveDuplicateProducts(product.id, values)) {
+        showSavedToast('Product saved. Its duplicate moved to Archived.');
+      } else {
+        showSavedToast(isArchived && !product.archived ? 'Product archived' : 'Product saved');
+      }
       navigation.goBack();
     },
   });

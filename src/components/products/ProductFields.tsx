@@ -80,7 +80,7 @@ export function ProductFields({
     <View className="gap-3">
       <TextField
         label="Strain"
-        placeholder="Strain or product name"
+        placeholder="Product name"
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={MAX_STRAIN_LENGTH}

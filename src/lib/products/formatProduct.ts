@@ -24,17 +24,21 @@ export function formatProductPotency(product: ProductValues, unitsPct: boolean):
 
 /** Like `formatProductPotency`, with no line break within a value. */
 export function formatNonBreakingPotency(product: ProductValues, unitsPct: boolean): string {
-  return joinDetails(
-    listPotencyDetails(product, unitsPct).map((detail) => detail.replace(/ /g, NO_BREAK_SPACE)),
-  );
+  return joinDetails(listPotencyDetails(product, unitsPct).map(preventLineBreaks));
 }
 
-/** `Sativa · THC 6.2% · CBD 9.8%`, with no line break within a value; empty when nothing is known. */
+/** `Sativa · THC 6.2% · Terpenes 1.6%`, with no line break within a value; empty if all is unknown. */
 export function formatProductDetails(product: ProductValues, unitsPct: boolean): string {
   return joinDetails([
     product.type !== 'unknown' && PRODUCT_TYPE_LABELS[product.type],
     formatNonBreakingPotency(product, unitsPct),
+    product.terpenesPct !== null &&
+      preventLineBreaks(`Terpenes ${formatPotency(product.terpenesPct, unitsPct)}`),
   ]);
+}
+
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, NO_BREAK_SPACE);
 }
 
 function listPotencyDetails(product: ProductValues, unitsPct: boolean): string[] {
