@@ -1,27 +1,20 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { generateJournal } from '@/dev/scenarios/generateJournal';
-import { EMPTY_PRODUCT_VALUES } from '@/src/lib/products/productForm';
 import { getJournal } from '@/src/stores/persistence/storeRegistry';
-import { applyScannedProduct } from '@/src/stores/sessionDraftStore';
 import { useSupportOfferStore } from '@/src/stores/supportOfferStore';
-import { journalSchema } from '@/src/types/journal';
-import { NOW, TODAY, createProduct, createSession } from '@/test/support/factories';
+import { NOW, TODAY, createSession } from '@/test/support/factories';
 import { getButton, getHeading, getRadio, queryButton } from '@/test/support/queries';
-import { advanceTime, openLink, renderApp } from '@/test/support/renderApp';
+import { renderApp } from '@/test/support/renderApp';
 
-const EDITOR_PATH = '/sessions/new';
-const PRODUCT = createProduct();
-const SESSION = createSession({ productId: PRODUCT.id, effectIds: ['less-pain'], notes: 'Knee' });
-const JOURNAL = { products: [PRODUCT], sessions: [SESSION] };
-
-const getCheckbox = (name: string) => screen.getByRole('checkbox', { name });
-
-async function completeAndSave(user) {
-  await user.press(getCheckbox('Anxiety'));
-  await user.press(getRadio('A lot'));
-  await user.press(getButton('Save session'));
-}
+import {
+  completeAndSave,
+  EDITOR_PATH,
+  getCheckbox,
+  JOURNAL,
+  PRODUCT,
+  SESSION,
+} from './sessionSetup';
 
 describe('a new session', () => {
   test('check 4: THC 110 blocks saving with the message "0–100"', async () => {
@@ -51,7 +44,7 @@ describe('a new session', () => {
     expect(getCheckbox('Felt unsafe')).toBeOnTheScreen();
   });
 
-  test('is stored with every field and is there after a restart', async () => {
+  test('keeps every field after a restart', async () => {
     const { user, restartApp } = await renderApp({ path: EDITOR_PATH });
 
     await user.paste(screen.getByLabelText('Strain'), ' Night Gummies ');
@@ -66,9 +59,9 @@ describe('a new session', () => {
     await user.press(getCheckbox('Dry mouth'));
     await user.paste(screen.getByLabelText('Notes'), 'After dinner');
     await user.press(getButton('Save session'));
-    await restartApp('/sessions');
+    await restartApp();
 
-    const { products, sessions, sessionDrafts } = getJournal();
+    const { products, sessions } = getJournal();
     expect(products).toMatchObject([{ strain: 'Night Gummies', type: 'indica', thcMg: 2.5 }]);
     expect(sessions).toEqual([
       {
@@ -87,8 +80,6 @@ describe('a new session', () => {
         scanned: false,
       },
     ]);
-    expect(sessionDrafts).toEqual([]);
-    expect(getButton(/^Night Gummies, 9:41 AM/)).toBeOnTheScreen();
   });
 
   test('is saved once on a double tap', async () => {
@@ -171,147 +162,6 @@ describe('a new session', () => {
   });
 });
 
-describe('the product of a session', () => {
-  async function pickProduct(user) {
-    await user.press(getButton(/^Choose a product/));
-    await user.press(getButton(/^Harlequin/));
-  }
-
-  test('prefills the method of its last session when picked', async () => {
-    const sessions = [SESSION, createSession({ method: 'topical' })];
-    const { user } = await renderApp({ path: EDITOR_PATH, journal: { ...JOURNAL, sessions } });
-
-    await pickProduct(user);
-
-    expect(getRadio('Vape')).toBeChecked();
-  });
-
-  test('becomes a new product when its values change', async () => {
-    const { user } = await renderApp({ path: EDITOR_PATH, journal: JOURNAL });
-
-    await pickProduct(user);
-    await user.press(getButton('Edit product details'));
-    await user.paste(screen.getByLabelText('THC'), '7.5%');
-    await completeAndSave(user);
-
-    const { products, sessions } = getJournal();
-    expect(products).toMatchObject([PRODUCT, { strain: 'Harlequin', thcPct: 7.5, cbdPct: 9.8 }]);
-    expect(sessions.map(({ productId }) => productId)).toEqual(products.map(({ id }) => id));
-  });
-
-  test('is reused when identical values are typed', async () => {
-    const product = createProduct({ ...EMPTY_PRODUCT_VALUES, strain: 'Haze', archived: true });
-    const { user } = await renderApp({ path: EDITOR_PATH, journal: { products: [product] } });
-
-    await user.paste(screen.getByLabelText('Strain'), 'haze');
-    await completeAndSave(user);
-
-    expect(getJournal()).toMatchObject({
-      products: [{ id: product.id, archived: false }],
-      sessions: [{ productId: product.id }],
-    });
-  });
-
-  test('is entered in mg/g and stored as a percentage', async () => {
-    const { user } = await renderApp({ path: EDITOR_PATH, settings: { unitsPct: false } });
-
-    await user.paste(screen.getByLabelText('THC'), '225');
-    await completeAndSave(user);
-
-    expect(getJournal().products).toMatchObject([{ thcPct: 22.5 }]);
-  });
-
-  test('keeps typed mg values in view when the method changes', async () => {
-    const { user } = await renderApp({ path: EDITOR_PATH });
-
-    await user.press(getRadio('Tincture'));
-    await user.paste(screen.getByLabelText('CBD per serving'), '10');
-    await user.press(getRadio('Vape'));
-
-    expect(screen.getByLabelText('CBD per serving')).toHaveDisplayValue('10');
-  });
-});
-
-describe('a draft', () => {
-  test('survives a force-quit, invalid input included', async () => {
-    const { user, restartApp } = await renderApp({ path: EDITOR_PATH });
-    await user.paste(screen.getByLabelText('THC'), '110,');
-    await user.press(getCheckbox('Nightmares'));
-
-    await restartApp(EDITOR_PATH);
-    await user.press(getButton('Resume'));
-
-    expect(screen.getByLabelText('THC')).toHaveDisplayValue('110,');
-    expect(getCheckbox('Nightmares')).toBeChecked();
-  });
-
-  test('with invalid input passes the validation of a backup', async () => {
-    const { user } = await renderApp({ path: EDITOR_PATH });
-
-    await user.paste(screen.getByLabelText('THC'), 'lots');
-
-    expect(journalSchema.parse(getJournal()).sessionDrafts).toHaveLength(1);
-  });
-
-  test('of an edit can be discarded, which leaves the session as it was', async () => {
-    const { user } = await renderApp({ path: '/sessions', journal: JOURNAL });
-    await user.press(getButton(/^Harlequin/));
-    await user.paste(screen.getByLabelText('Notes'), 'Changed');
-    await user.press(getButton('Close'));
-
-    await user.press(getButton(/^Harlequin/));
-    await user.press(getButton('Discard'));
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Knee');
-    expect(getJournal()).toMatchObject({ sessions: [SESSION], sessionDrafts: [] });
-  });
-
-  test('of an edit keeps a rating that was given on Home afterward', async () => {
-    const sessions = [{ ...SESSION, startedAt: NOW, helped: null }];
-    const { user } = await renderApp({ journal: { ...JOURNAL, sessions } });
-    await user.press(getButton(/Harlequin/));
-    await user.paste(screen.getByLabelText('Notes'), 'Changed');
-    await user.press(getButton('Close'));
-    await advanceTime(1000);
-    await user.press(getRadio('Fully'));
-
-    await user.press(getButton(/Harlequin/));
-    await user.press(getButton('Resume'));
-    await user.press(getButton('Save session'));
-
-    expect(getJournal().sessions).toMatchObject([{ notes: 'Changed', helped: 3 }]);
-  });
-
-  test('is listed on the Sessions tab', async () => {
-    const { user } = await renderApp({ path: '/sessions' });
-    await user.press(getButton('Log'));
-    await user.paste(screen.getByLabelText('Strain'), 'Haze');
-
-    await user.press(getButton('Close'));
-
-    expect(getButton(/^Draft, Haze/)).toBeOnTheScreen();
-  });
-
-  test('is not kept when the changes were undone', async () => {
-    const { user } = await renderApp({ path: EDITOR_PATH });
-    await user.press(getCheckbox('Anxiety'));
-    await user.press(getCheckbox('Anxiety'));
-
-    await user.press(getButton('Close'));
-
-    expect(getJournal().sessionDrafts).toEqual([]);
-  });
-
-  test('from a scan outside the editor opens without a question', async () => {
-    await renderApp();
-
-    act(() => applyScannedProduct(undefined, { ...EMPTY_PRODUCT_VALUES, terpenesPct: 2.1 }));
-    await openLink(EDITOR_PATH);
-
-    expect(screen.getByLabelText('Total terpenes')).toHaveDisplayValue('2.1');
-  });
-});
-
 describe('a saved session', () => {
   const LATE_SESSION = { ...SESSION, startedAt: '2027-01-08T23:30:00-10:00' };
   const LATE_JOURNAL = { ...JOURNAL, sessions: [LATE_SESSION] };
@@ -331,6 +181,15 @@ describe('a saved session', () => {
     await user.press(getButton('Save session'));
 
     expect(getJournal().sessions).toMatchObject([{ startedAt: '2027-01-08T23:30:00-10:00' }]);
+  });
+
+  test('shows an edit in the list', async () => {
+    const { user } = await renderApp({ path: '/sessions', journal: JOURNAL });
+
+    await user.press(getButton(/^Harlequin/));
+    await user.press(getRadio('Fully'));
+    await user.press(getButton('Save session'));
+
     expect(getButton(/Helped fully$/)).toBeOnTheScreen();
   });
 

@@ -5,17 +5,16 @@ import { Illustration } from '@/src/components/ui/Illustration';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Section } from '@/src/components/ui/Section';
 import { StackScreen } from '@/src/components/ui/StackScreen';
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { NEW_SESSION_DRAFT_ID, type SessionDraft } from '@/src/types/sessionDraft';
 
 import { DraftRow } from './DraftRow';
-
-/** Low enough that the draft is in view on a small phone. */
-const ILLUSTRATION_HEIGHT = 88;
 
 type Props = { title: string; draft: SessionDraft; onResume: () => void; onDiscard: () => void };
 
 export function DraftPrompt({ title, draft, onResume, onDiscard }: Props): ReactElement {
   const isNewSession = draft.id === NEW_SESSION_DRAFT_ID;
+  const isShortWindow = useIsShortWindow();
 
   return (
     <StackScreen
@@ -28,7 +27,7 @@ export function DraftPrompt({ title, draft, onResume, onDiscard }: Props): React
         </>
       }
     >
-      <Illustration height={ILLUSTRATION_HEIGHT} />
+      {!isShortWindow && <Illustration />}
       <Section
         title={isNewSession ? 'You have an unfinished session' : 'You have unsaved changes'}
         description={

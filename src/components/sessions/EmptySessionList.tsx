@@ -5,9 +5,19 @@ import { ContentColumn } from '@/src/components/ui/ContentColumn';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { getConditionName } from '@/src/lib/content/contentLabels';
 
-type Props = { conditionId: string | null; onLog: () => void; onClearFilter: () => void };
+type Props = {
+  conditionId: string | null;
+  hasDraft: boolean;
+  onLog: () => void;
+  onClearFilter: () => void;
+};
 
-export function EmptySessionList({ conditionId, onLog, onClearFilter }: Props): ReactElement {
+export function EmptySessionList({
+  conditionId,
+  hasDraft,
+  onLog,
+  onClearFilter,
+}: Props): ReactElement {
   return (
     <ContentColumn className="pt-3">
       {conditionId === null ? (
@@ -15,7 +25,10 @@ export function EmptySessionList({ conditionId, onLog, onClearFilter }: Props): 
           title="No sessions yet"
           message="Note what you used and how it went, and you’ll see what helps over time."
         >
-          <Button label="Log your first session" icon="add" onPress={onLog} />
+          <Button
+            label={hasDraft ? 'Finish your draft' : 'Log your first session'}
+            onPress={onLog}
+          />
         </EmptyState>
       ) : (
         <EmptyState

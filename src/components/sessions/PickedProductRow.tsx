@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/src/components/ui/IconButton';
 import { IconTile } from '@/src/components/ui/IconTile';
@@ -9,6 +9,9 @@ import { formatNonBreakingPotency, getProductName } from '@/src/lib/products/for
 import { useSetting } from '@/src/stores/settingsStore';
 import type { Product } from '@/src/types/product';
 import type { Method } from '@/src/types/session';
+
+/** At a font scale of 1. In a narrower window, two icons leave too little width for the name. */
+const MIN_CHEVRON_WINDOW_WIDTH = 200;
 
 type Props = {
   product: Product | undefined;
@@ -20,6 +23,9 @@ type Props = {
 /** Opens the product picker, and shows `product` once one is picked. */
 export function PickedProductRow({ product, method, onPress, onEdit }: Props): ReactElement {
   const unitsPct = useSetting('unitsPct');
+  const { width, fontScale } = useWindowDimensions();
+  const hasChevron = !onEdit || width >= MIN_CHEVRON_WINDOW_WIDTH * fontScale;
+
   return (
     <View className="-my-3 flex-row items-center gap-1">
       <View className="flex-1">
@@ -29,6 +35,7 @@ export function PickedProductRow({ product, method, onPress, onEdit }: Props): R
             subtitle={formatNonBreakingPotency(product, unitsPct)}
             accessibilityHint="Choose another product"
             leading={<MethodTile method={method} />}
+            trailing={hasChevron ? undefined : null}
             onPress={onPress}
           />
         ) : (

@@ -108,7 +108,7 @@ export function SessionFields({
       <View ref={registerField('notes')} className="pt-2">
         <TextField
           label="Notes"
-          placeholder="Anything you want to remember"
+          placeholder="Anything to remember"
           multiline
           maxLength={MAX_SESSION_NOTES_LENGTH}
           value={form.notes}

@@ -88,6 +88,7 @@ export function SessionsTab(): ReactElement {
         ListEmptyComponent={
           <EmptySessionList
             conditionId={sessions.length > 0 ? conditionId : null}
+            hasDraft={draft !== undefined}
             onLog={openNewSession}
             onClearFilter={() => changeFilter(null)}
           />
