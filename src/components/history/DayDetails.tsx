@@ -7,7 +7,7 @@ import { ButtonRow } from '@/src/components/ui/ButtonRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { Section } from '@/src/components/ui/Section';
 import { formatWeekdayDate } from '@/src/lib/dates/formatDates';
-import type { DayEntries } from '@/src/lib/history/groupEntriesByDate';
+import { listTimedEntries, type DayEntries } from '@/src/lib/history/groupEntriesByDate';
 
 import { CheckInRow } from './CheckInRow';
 import { CopingRunRow } from './CopingRunRow';
@@ -17,22 +17,23 @@ type Props = { date: string; today: string; entries: DayEntries };
 
 export function DayDetails({ date, today, entries }: Props): ReactElement {
   const navigation = useNavigation();
-  const { checkIn, sessions, copingRuns } = entries;
+  const { checkIn } = entries;
 
   return (
     <Section variant="overline" title={formatWeekdayDate(date, today)}>
       <RowGroup>
         <CheckInRow checkIn={checkIn} onPress={() => navigation.navigate('CheckIn', { date })} />
-        {sessions.map((session) => (
-          <SessionRow
-            key={session.id}
-            session={session}
-            onPress={() => navigation.navigate('SessionEditor', { sessionId: session.id })}
-          />
-        ))}
-        {copingRuns.map((copingRun) => (
-          <CopingRunRow key={copingRun.id} copingRun={copingRun} />
-        ))}
+        {listTimedEntries(entries).map((entry) =>
+          'toolId' in entry ? (
+            <CopingRunRow key={entry.id} copingRun={entry} />
+          ) : (
+            <SessionRow
+              key={entry.id}
+              session={entry}
+              onPress={() => navigation.navigate('SessionEditor', { sessionId: entry.id })}
+            />
+          ),
+        )}
       </RowGroup>
       <ButtonRow>
         <Button

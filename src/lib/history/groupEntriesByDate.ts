@@ -8,7 +8,7 @@ export type DayEntries = { checkIn?: CheckIn; sessions: Session[]; copingRuns: C
 
 export const EMPTY_DAY: DayEntries = { sessions: [], copingRuns: [] };
 
-/** Returns the entries of each date in `month` (`YYYY-MM`) that has any, earliest first. */
+/** Returns the entries of each date in `month` (`YYYY-MM`) that has any. */
 export function groupEntriesByDate(
   { checkIns, sessions, copingRuns }: Pick<Journal, 'checkIns' | 'sessions' | 'copingRuns'>,
   month: string,
@@ -33,11 +33,16 @@ export function groupEntriesByDate(
   return entriesByDate;
 }
 
+/** Returns the sessions and coping runs of a day in one list, earliest first. */
+export function listTimedEntries({ sessions, copingRuns }: DayEntries): (Session | CopingRun)[] {
+  return [...sessions, ...copingRuns].sort(
+    (first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt),
+  );
+}
+
 function listStartedInMonth<Item extends { startedAt: string }>(
   items: Item[],
   month: string,
 ): Item[] {
-  return items
-    .filter(({ startedAt }) => startedAt.startsWith(month))
-    .sort((first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt));
+  return items.filter(({ startedAt }) => startedAt.startsWith(month));
 }

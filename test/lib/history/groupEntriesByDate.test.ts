@@ -1,4 +1,4 @@
-import { groupEntriesByDate } from '@/src/lib/history/groupEntriesByDate';
+import { groupEntriesByDate, listTimedEntries } from '@/src/lib/history/groupEntriesByDate';
 import { createCheckIn, createCopingRun, createSession, NOW } from '@/test/support/factories';
 
 const EMPTY_JOURNAL = { checkIns: [], sessions: [], copingRuns: [] };
@@ -26,12 +26,12 @@ test('a session belongs to its local start date, whenever it was logged', () => 
   expect([...entriesByDate.keys()]).toEqual(['2026-12-31']);
 });
 
-test('orders a day’s sessions by start time', () => {
+test('orders a day’s sessions and coping runs together by start time', () => {
   const evening = createSession({ startedAt: '2027-01-09T20:00:00-08:00' });
   const morning = createSession({ startedAt: '2027-01-09T08:00:00-08:00' });
-  const journal = { ...EMPTY_JOURNAL, sessions: [evening, morning] };
+  const noon = createCopingRun({ startedAt: '2027-01-09T12:00:00-08:00' });
 
-  const entries = groupEntriesByDate(journal, '2027-01').get('2027-01-09');
+  const entries = listTimedEntries({ sessions: [evening, morning], copingRuns: [noon] });
 
-  expect(entries?.sessions).toEqual([morning, evening]);
+  expect(entries).toEqual([morning, noon, evening]);
 });
