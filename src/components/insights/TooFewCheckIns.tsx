@@ -6,6 +6,8 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import { Notice } from '@/src/components/ui/Notice';
 import type { RangeRecords } from '@/src/hooks/useRangeRecords';
 import { MIN_PATTERN_CHECK_IN_COUNT } from '@/src/lib/insights/evidence';
+import { useCheckIn } from '@/src/stores/checkInStore';
+import { useToday } from '@/src/stores/clockStore';
 
 const TITLE = 'Log a few more days to see patterns.';
 
@@ -18,6 +20,7 @@ type Props = {
 
 export function TooFewCheckIns({ records, checkInCount, onShowAll }: Props): ReactElement {
   const navigation = useNavigation();
+  const hasDraft = useCheckIn(useToday())?.status === 'draft';
   const hasOlderCheckIns = records.checkIns.some(
     ({ date, status }) => status === 'complete' && date < records.range.startDate,
   );
@@ -48,7 +51,10 @@ export function TooFewCheckIns({ records, checkInCount, onShowAll }: Props): Rea
       {hasOlderCheckIns ? (
         <Button label="Show all dates" onPress={onShowAll} />
       ) : (
-        <Button label="Start check-in" onPress={() => navigation.navigate('CheckIn')} />
+        <Button
+          label={hasDraft ? 'Resume check-in' : 'Start check-in'}
+          onPress={() => navigation.navigate('CheckIn')}
+        />
       )}
     </EmptyState>
   );

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { ChartCard } from '@/src/components/ui/ChartCard';
 import { DAYS_PER_WEEK } from '@/src/constants/time';
+import { useDateAxis } from '@/src/hooks/useDateAxis';
 import { countRangeDays } from '@/src/lib/dates/dayIndex';
 import { formatFullDate, formatShortDate } from '@/src/lib/dates/formatDates';
 import { listBreakRanges } from '@/src/lib/insights/breakRanges';
-import { createDateAxis } from '@/src/lib/insights/chartAxes';
 import type { Insights } from '@/src/lib/insights/computeInsights';
 import { describeTrend, formatMean } from '@/src/lib/insights/describeInsights';
 import { downsampleTrend } from '@/src/lib/insights/downsampleTrend';
@@ -27,6 +27,7 @@ type Props = { insights: Insights; range: DateRange };
 export function TrendCard({ insights, range }: Props): ReactElement | null {
   const today = useToday();
   const breakRanges = listBreakRanges(useBreaks(), range, today);
+  const dateAxis = useDateAxis(range);
   const { trend, meanSeverity } = insights;
   const latest = trend.at(-1);
   if (!latest) return null;
@@ -61,7 +62,7 @@ export function TrendCard({ insights, range }: Props): ReactElement | null {
       <TrendChart
         label={`Chart of severity, 0 to 16, from ${formatFullDate(range.startDate)} to today`}
         trend={plottedTrend}
-        dateAxis={createDateAxis(range, today)}
+        dateAxis={dateAxis}
         breakRanges={breakRanges}
       />
     </ChartCard>

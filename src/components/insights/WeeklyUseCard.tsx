@@ -2,28 +2,26 @@ import type { ReactElement } from 'react';
 
 import { ChartCard } from '@/src/components/ui/ChartCard';
 import { DAYS_PER_WEEK } from '@/src/constants/time';
+import { useDateAxis } from '@/src/hooks/useDateAxis';
 import type { RangeRecords } from '@/src/hooks/useRangeRecords';
 import { createTrailingRange } from '@/src/lib/dates/dayIndex';
-import { createDateAxis } from '@/src/lib/insights/chartAxes';
 import type { Insights } from '@/src/lib/insights/computeInsights';
 import { computeWeeklyUse } from '@/src/lib/insights/computeWeeklyUse';
 import { describeUsePeriods, describeWeeklyUse } from '@/src/lib/insights/describeInsights';
 import { MIN_USE_WEEK_COUNT } from '@/src/lib/insights/evidence';
 import { getTrackedRange } from '@/src/lib/insights/selectRecords';
 import { formatBucketMean } from '@/src/lib/insights/weekBuckets';
-import { useToday } from '@/src/stores/clockStore';
 
 import { WeeklyUseChart } from './WeeklyUseChart';
 
 type Props = { insights: Insights; records: RangeRecords };
 
 export function WeeklyUseCard({ insights, records }: Props): ReactElement {
-  const today = useToday();
   const { checkIns, sessions, range } = records;
   const weeklyUse = computeWeeklyUse(insights, getTrackedRange(checkIns, sessions, range));
   const { periods, weekCount, periodWeekCount } = weeklyUse;
   const hasChart = weekCount >= MIN_USE_WEEK_COUNT;
-  const coveredRange = createTrailingRange(range.endDate, weekCount * DAYS_PER_WEEK);
+  const dateAxis = useDateAxis(createTrailingRange(range.endDate, weekCount * DAYS_PER_WEEK));
 
   return (
     <ChartCard
@@ -41,7 +39,7 @@ export function WeeklyUseCard({ insights, records }: Props): ReactElement {
         <WeeklyUseChart
           label={`Chart of sessions and severity over time. ${describeUsePeriods(periods)}`}
           periods={periods}
-          dateAxis={createDateAxis(coveredRange, today)}
+          dateAxis={dateAxis}
         />
       )}
     </ChartCard>

@@ -69,7 +69,7 @@ export function describeClusterMeans(means: ClusterMeans | null): string {
 export function describeSleep({ sleepCorrelation, sleepDayCount }: SleepInsights): string {
   const evidence = getCorrelationEvidence(sleepDayCount);
   if (evidence === 'insufficient') {
-    return `Not enough data to measure a link: ${sleepDayCount} of the ${MIN_CORRELATION_DAY_COUNT} days needed.`;
+    return `Not enough data. This needs ${MIN_CORRELATION_DAY_COUNT} check-ins that rate sleep quality, and has ${sleepDayCount}.`;
   }
   if (sleepCorrelation === null) {
     return 'Sleep quality or severity was the same every day, so no link can be measured.';

@@ -41,7 +41,7 @@ test.each([
 
 describe('sleep', () => {
   test.each([
-    [null, 6, 'Not enough data to measure a link: 6 of the 7 days needed.'],
+    [null, 6, 'Not enough data. This needs 7 check-ins that rate sleep quality, and has 6.'],
     [null, 7, 'Sleep quality or severity was the same every day, so no link can be measured.'],
     [-0.52, 14, 'Better sleep went with lower severity (r = −0.52, 14 days).'],
     [0.4, 20, 'Better sleep went with higher severity (r = 0.40, 20 days).'],
