@@ -1,5 +1,3 @@
-const plugin = require('tailwindcss/plugin');
-
 const tokens = require('./src/constants/tokens.json');
 
 const REM_SIZE = 16;
@@ -42,11 +40,4 @@ module.exports = {
       maxWidth: { content: `${tokens.contentMaxWidth}px` },
     },
   },
-  plugins: [
-    // Tailwind's scale utilities declare CSS variables, which makes NativeWind remount the view.
-    // It compiles `scale()` to a `transform` prop with an object value, which crashes Android.
-    plugin(({ addUtilities }) =>
-      addUtilities({ '.pressed': { transform: 'scaleX(0.97) scaleY(0.97)', opacity: '0.85' } }),
-    ),
-  ],
 };
