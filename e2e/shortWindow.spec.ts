@@ -36,3 +36,11 @@ test('the alternatives to a denied camera are in view', async ({ page }) => {
   await expect(page.getByRole('heading', { name: /camera/i })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Type it in' })).toBeInViewport({ ratio: 0.5 });
 });
+
+test('the buttons of a long dialog are in view', async ({ page }) => {
+  await openApp(page, '/sessions/new?scenario=sample');
+
+  await page.getByRole('button', { name: /^Choose/ }).click();
+
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
+});

@@ -19,11 +19,11 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
           title={dialog.title}
           message={dialog.message}
           onDismiss={() => closeDialog(null)}
-        >
-          {dialog.content}
-          {dialog.actions.map(({ id, label, variant }) => (
+          actions={dialog.actions.map(({ id, label, variant }) => (
             <Button key={id} label={label} variant={variant} onPress={() => closeDialog(id)} />
           ))}
+        >
+          {dialog.content}
         </Dialog>
       )}
     </>

@@ -9,6 +9,11 @@ import { useCrisisAction } from '@/src/hooks/useCrisisAction';
 import { spellOutDigits } from '@/src/lib/crisisHelp/spellOutDigits';
 import { hideCrisisFallback, type CrisisAction } from '@/src/stores/crisisFallbackStore';
 
+/** The part of the URL that a person has to type. */
+const CHAT_ADDRESS = CRISIS_LINE.chatUrl.replace('https://www.', '');
+/** The largest scale at which the host name fits on one line in the narrowest window. */
+const MAX_ADDRESS_FONT_SCALE = 1.4;
+
 type FallbackContent = {
   title: string;
   message: string;
@@ -44,8 +49,8 @@ function getFallbackContent(action: CrisisAction): FallbackContent {
       return {
         title: `Chat with the ${CRISIS_LINE.name}`,
         message: 'Open this address in any browser. Chat needs an internet connection.',
-        address: CRISIS_LINE.chatUrl,
-        spokenAddress: CRISIS_LINE.chatUrl,
+        address: CHAT_ADDRESS,
+        spokenAddress: CHAT_ADDRESS,
         addressVariant: 'bodyStrong',
       };
   }
@@ -61,12 +66,19 @@ export function CrisisFallbackDialog({ action }: { action: CrisisAction }): Reac
       title={title}
       spokenMessage={`${spokenAddress}. ${message}`}
       onDismiss={hideCrisisFallback}
+      actions={
+        <>
+          <Button label="Try again" onPress={() => runCrisisAction(action)} />
+          <Button label="Close" variant="plain" onPress={hideCrisisFallback} />
+        </>
+      }
     >
       <View className="rounded-card bg-danger-container p-4">
         <Text
           selectable
           aria-label={spokenAddress}
           variant={addressVariant}
+          maxFontSizeMultiplier={MAX_ADDRESS_FONT_SCALE}
           color="danger"
           className="text-center"
         >
@@ -76,8 +88,6 @@ export function CrisisFallbackDialog({ action }: { action: CrisisAction }): Reac
       <Text color="foregroundSecondary" className="pb-2 pt-1">
         {message}
       </Text>
-      <Button label="Try again" onPress={() => runCrisisAction(action)} />
-      <Button label="Close" variant="plain" onPress={hideCrisisFallback} />
     </Dialog>
   );
 }

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
@@ -17,7 +17,9 @@ type Props = {
   /** Announced after `title`. Defaults to `message`. */
   spokenMessage?: string;
   onDismiss: () => void;
-  children: ReactNode;
+  /** The buttons. They stay in view while the rest scrolls. */
+  actions: ReactNode;
+  children?: ReactNode;
 };
 
 /** A sheet at the bottom of its parent. Screens open one through `showDialog`. */
@@ -26,10 +28,25 @@ export function Dialog({
   message,
   spokenMessage = message,
   onDismiss,
+  actions,
   children,
 }: Props): ReactElement {
   const { bottom: bottomInset } = useSafeAreaInsets();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
+  // Above the keyboard, fixed buttons would leave no height for the field and its results.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   useAnnouncement(spokenMessage ? `${title} ${spokenMessage}` : title);
+
+  const footer = (
+    <View
+      className={`gap-2 border-t px-5 pt-2 ${isOverflowing ? 'border-border' : 'border-transparent'}`}
+      style={{ paddingBottom: bottomInset + 16 }}
+    >
+      {actions}
+    </View>
+  );
 
   return (
     <Overlay label={title} onBack={onDismiss}>
@@ -37,8 +54,14 @@ export function Dialog({
         <View className="flex-1 justify-end bg-scrim">
           <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} className="min-h-4 grow" />
           <View className="w-full max-w-content shrink self-center rounded-t-[24px] bg-surface">
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-2 px-5 pt-6" style={{ paddingBottom: bottomInset + 16 }}>
+            <ScrollView
+              tabIndex={0}
+              persistentScrollbar
+              keyboardShouldPersistTaps="handled"
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            >
+              <View className="gap-2 px-5 pt-6">
                 <View className="gap-2 pb-2">
                   <Text role="heading" variant="heading">
                     {title}
@@ -47,7 +70,9 @@ export function Dialog({
                 </View>
                 {children}
               </View>
+              {isKeyboardVisible && footer}
             </ScrollView>
+            {!isKeyboardVisible && footer}
           </View>
         </View>
       </KeyboardAvoidingView>
