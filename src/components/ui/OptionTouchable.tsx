@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { useHaptics } from '@/src/hooks/useHaptics';
+import { useSinglePress } from '@/src/hooks/useSinglePress';
 
 import { Touchable } from './Touchable';
 
@@ -18,15 +19,19 @@ export function OptionTouchable({
   ...props
 }: Props): ReactElement {
   const playHaptic = useHaptics();
+  function selectOption(): void {
+    playHaptic('select');
+    onPress();
+  }
+  // The second tap of a double tap would undo the first.
+  const toggleOption = useSinglePress(selectOption);
+
   return (
     <Touchable
       {...props}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => {
-        playHaptic('select');
-        onPress();
-      }}
+      onPress={role === 'checkbox' ? toggleOption : selectOption}
     />
   );
 }
