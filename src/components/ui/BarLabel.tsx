@@ -14,8 +14,10 @@ export function BarLabel({ label, valueLabel }: Props): ReactElement {
       aria-label={`${label}: ${valueLabel}`}
       className="flex-row flex-wrap items-end justify-between gap-x-3"
     >
-      <Text className="min-w-[55%] flex-1">{label}</Text>
-      <Text variant="bodyStrong">{valueLabel}</Text>
+      <Text className="max-w-full">{label}</Text>
+      <Text variant="bodyStrong" className="ml-auto">
+        {valueLabel}
+      </Text>
     </View>
   );
 }

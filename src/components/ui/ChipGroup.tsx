@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 type Props = {
@@ -6,6 +6,7 @@ type Props = {
   role?: 'group' | 'radiogroup';
   /** `scroll` is one line that extends under the screen's gutters. */
   layout?: 'wrap' | 'scroll';
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 };
 
@@ -13,6 +14,7 @@ export function ChipGroup({
   label,
   role = 'group',
   layout = 'wrap',
+  scrollRef,
   children,
 }: Props): ReactElement {
   if (layout === 'wrap') {
@@ -25,7 +27,7 @@ export function ChipGroup({
 
   return (
     <View className="-mx-5">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false}>
         <View role={role} aria-label={label} className="flex-row gap-2 px-5">
           {children}
         </View>

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { getConditionName } from '@/src/lib/content/contentLabels';
 
@@ -19,8 +20,14 @@ export function ConditionSelector<Id extends string | null>({
   value,
   onChange,
 }: Props<Id>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  // "All" can be chosen by a button elsewhere on the screen, while its chip is out of view.
+  useEffect(() => {
+    if (value === null) scrollRef.current?.scrollTo({ x: 0, animated: false });
+  }, [value]);
+
   return (
-    <ChipGroup label={label} role="radiogroup" layout="scroll">
+    <ChipGroup scrollRef={scrollRef} label={label} role="radiogroup" layout="scroll">
       {conditionIds.map((conditionId) => (
         <Chip
           key={conditionId ?? 'all'}

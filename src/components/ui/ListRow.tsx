@@ -40,7 +40,7 @@ export function ListRow({
     <>
       {width >= MIN_LEADING_WINDOW_WIDTH * fontScale && leading}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="bodyStrong" color={titleColor} className="max-w-full">
             {title}
           </Text>

@@ -14,7 +14,7 @@ export function ScreenHeader({ title, leading, trailing }: Props): ReactElement 
         role="heading"
         variant="section"
         maxFontSizeMultiplier={1.4}
-        className="flex-1 text-center"
+        className="flex-1 py-1 text-center"
       >
         {title}
       </Text>
