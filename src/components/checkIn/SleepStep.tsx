@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
@@ -17,9 +17,15 @@ const QUALITY_OPTIONS = listRatingOptions(SLEEP_QUALITY_LABELS).map((option) => 
   text: option.label.replace(' ', '\n'),
 }));
 
+/** At a font scale of 1. A narrower window takes rows of three and two, rather than four and one. */
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 280;
+
 type Props = { answers: CheckInAnswers; onChange: (changes: Partial<CheckInAnswers>) => void };
 
 export function SleepStep({ answers, onChange }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width >= MIN_SINGLE_ROW_WINDOW_WIDTH * fontScale;
+
   return (
     <View className="gap-4">
       <SleepQuestion
@@ -42,7 +48,7 @@ export function SleepStep({ answers, onChange }: Props): ReactElement {
           options={QUALITY_OPTIONS}
           value={answers.sleepQuality}
           onChange={(sleepQuality) => onChange({ sleepQuality })}
-          cellClass="min-w-14 grow"
+          cellClass={isSingleRow ? 'min-w-14 grow' : 'min-w-[30%] grow'}
         />
       </SleepQuestion>
       <RowGroup>

@@ -78,7 +78,7 @@ export function describeSleep({ sleepCorrelation, sleepDayCount }: SleepInsights
     Math.abs(sleepCorrelation) < MIN_NOTABLE_CORRELATION
       ? 'Sleep quality and severity showed little or no link'
       : `Better sleep went with ${sleepCorrelation < 0 ? 'lower' : 'higher'} severity`;
-  const sentence = `${finding} (r = ${formatCorrelation(sleepCorrelation)}, ${formatCount(sleepDayCount, 'day')}).`;
+  const sentence = `${finding} (r\u00a0=\u00a0${formatCorrelation(sleepCorrelation)}, ${formatCount(sleepDayCount, 'day')}).`;
   return appendEarlyNote(sentence, evidence, sleepDayCount);
 }
 

@@ -43,14 +43,21 @@ describe('sleep', () => {
   test.each([
     [null, 6, 'Not enough data. This needs 7 check-ins that rate sleep quality, and has 6.'],
     [null, 7, 'Sleep quality or severity was the same every day, so no link can be measured.'],
-    [-0.52, 14, 'Better sleep went with lower severity (r = −0.52, 14 days).'],
-    [0.4, 20, 'Better sleep went with higher severity (r = 0.40, 20 days).'],
-    [-0.001, 20, 'Sleep quality and severity showed little or no link (r = 0.00, 20 days).'],
-  ])('r = %s over %i days reads "%s"', (sleepCorrelation, sleepDayCount, expectedSentence) => {
-    expect(describeSleep({ sleepCorrelation, sleepDayCount, sleepPoints: [] })).toBe(
-      expectedSentence,
-    );
-  });
+    [-0.52, 14, 'Better sleep went with lower severity (r\u00a0=\u00a0−0.52, 14 days).'],
+    [0.4, 20, 'Better sleep went with higher severity (r\u00a0=\u00a00.40, 20 days).'],
+    [
+      -0.001,
+      20,
+      'Sleep quality and severity showed little or no link (r\u00a0=\u00a00.00, 20 days).',
+    ],
+  ])(
+    'r\u00a0=\u00a0%s over %i days reads "%s"',
+    (sleepCorrelation, sleepDayCount, expectedSentence) => {
+      expect(describeSleep({ sleepCorrelation, sleepDayCount, sleepPoints: [] })).toBe(
+        expectedSentence,
+      );
+    },
+  );
 
   test.each([7, 13])('a correlation over %i days is early', (sleepDayCount) => {
     expect(describeSleep({ sleepCorrelation: -0.9, sleepDayCount, sleepPoints: [] })).toContain(
