@@ -12,8 +12,7 @@ import { useServices } from './useServices';
 
 type ReportErrors = Partial<Record<ReportRejection['field'] | 'print', string>>;
 
-const PRINT_ERROR_MESSAGE =
-  'The PDF couldn’t be made. Your notes are still here. Try again, or choose fewer dates.';
+const PRINT_ERROR_MESSAGE = 'The PDF couldn’t be made. Try again, or choose fewer dates.';
 
 type ReportSharing = {
   isBusy: boolean;

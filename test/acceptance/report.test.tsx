@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { DEFAULT_REPORT_FIELDS } from '@/src/types/report';
 import { createCheckIn } from '@/test/support/factories';
 import { getButton, getRadio } from '@/test/support/queries';
 import { advanceTime, renderApp, suspendAppUntil } from '@/test/support/renderApp';
@@ -133,4 +134,16 @@ test('a PDF that is finished while the app is locked is shared only after unlock
 
   await user.press(getButton('Unlock'));
   expect(services.fileSharing.sharedFiles).toEqual([{ fileName: 'Report.pdf' }]);
+});
+
+test.each([
+  [['symptoms', 'breaks'], /^Cannabis is included/],
+  [['symptoms'], /^The cannabis topics are off/],
+])('with the sections %j, the first switches are preceded by %s', async (sectionIds, text) => {
+  await renderApp({
+    path: '/report',
+    journal: { report: { ...DEFAULT_REPORT_FIELDS, sectionIds } },
+  });
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
 });

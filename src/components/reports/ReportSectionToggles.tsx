@@ -18,7 +18,7 @@ const SECTION_LABELS: Record<ReportSectionId, { title: string; subtitle: string 
   dailyTable: { title: 'Day-by-day table', subtitle: 'A row a day. Adds pages.' },
   use: { title: 'Use', subtitle: 'Days a week, methods and potency' },
   outcomes: { title: 'What helped', subtitle: 'By condition, with side effects' },
-  breaks: { title: 'Tolerance breaks', subtitle: 'Dates, and before against during' },
+  breaks: { title: 'Tolerance breaks', subtitle: 'Dates, with before and during' },
 };
 
 const GENERAL_SECTION_IDS = REPORT_SECTION_IDS.filter((id) => !CANNABIS_SECTION_IDS.includes(id));
@@ -38,7 +38,14 @@ export function ReportSectionToggles({ error }: { error?: string }): ReactElemen
 
   return (
     <>
-      <Section title="What to include">
+      <Section
+        title="What to include"
+        description={
+          isCannabisIncluded
+            ? 'Cannabis is included too. Its switches are below.'
+            : 'The cannabis topics are off.'
+        }
+      >
         <FieldError message={error} />
         <RowGroup>{GENERAL_SECTION_IDS.map(renderToggle)}</RowGroup>
       </Section>

@@ -70,8 +70,7 @@ export function renderReportHtml(data: ReportData): string {
     renderWhatHelpedSection(data, insights.conditionCounts),
     renderSideEffectSection(data),
     renderCorrelationSections(data, insights),
-    renderBreakSection(data),
-    renderCopingSection(data),
+    renderCardRow([renderBreakSection(data), renderCopingSection(data)]),
     notes && renderCard('Notes for my provider', notes),
     renderDailyTableSection(data),
   ]}<footer>${renderNote(SELF_RATING_NOTE)}${renderNote(DISCLAIMER)}</footer>`;

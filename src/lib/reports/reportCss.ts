@@ -10,7 +10,7 @@ header { display: flex; justify-content: space-between; align-items: flex-end; g
 h1 { font-size: 20pt; line-height: 1.2; letter-spacing: -0.3pt; }
 header .dates { font-size: 11pt; margin-top: 2pt; }
 header .name { flex: none; width: 170pt; margin-bottom: 8pt; border-bottom: 0.5pt solid ${colors.outline}; }
-section { margin-top: 11pt; }
+section { margin-top: 10pt; }
 h2 { margin-bottom: 5pt; padding-bottom: 2.5pt; border-bottom: 0.75pt solid ${colors.foregroundSecondary}; font-size: 11pt; color: ${colors.onPrimaryContainer}; break-after: avoid; }
 .card, .card-row, tr, footer { break-inside: avoid; }
 .card-row { display: flex; gap: 20pt; }
@@ -20,16 +20,16 @@ h2 { margin-bottom: 5pt; padding-bottom: 2.5pt; border-bottom: 0.75pt solid ${co
 .figures > div { flex: 1; }
 .figures .note { margin-top: 0; }
 .user-text { padding: 6pt 9pt; border-left: 2.5pt solid ${colors.primary}; background: ${colors.background}; font-size: 10pt; white-space: pre-wrap; }
-.user-text.compact { font-size: 8.5pt; line-height: 1.25; }
+.user-text.compact { font-size: 8.5pt; line-height: 1.2; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 9pt; line-height: 1.25; }
 p + table { margin-top: 3pt; }
-th, td { padding: 2pt 6pt 2pt 0; border-bottom: 0.5pt solid ${colors.border}; text-align: left; vertical-align: top; }
-thead th { font-size: 8pt; vertical-align: bottom; color: ${colors.foregroundSecondary}; }
+th, td { padding: 1.5pt 6pt 1.5pt 0; border-bottom: 0.5pt solid ${colors.border}; text-align: left; vertical-align: top; }
+thead th { overflow-wrap: normal; font-size: 8pt; vertical-align: bottom; color: ${colors.foregroundSecondary}; }
 .number { text-align: right; font-variant-numeric: tabular-nums; }
 .number + .text { padding-left: 10pt; }
 .number:last-child { padding-right: 0; }
 .facts th { width: 95pt; font-weight: normal; color: ${colors.foregroundSecondary}; }
-footer { margin-top: 14pt; padding-top: 3pt; border-top: 0.75pt solid ${colors.foregroundSecondary}; }
+footer { break-before: avoid; margin-top: 14pt; padding-top: 3pt; border-top: 0.75pt solid ${colors.foregroundSecondary}; }
 svg { display: block; width: 100%; height: auto; margin-top: 4pt; }
 svg text { font-size: 8px; fill: ${colors.foregroundSecondary}; }
 svg .grid { stroke: ${colors.border}; stroke-width: 0.75; }

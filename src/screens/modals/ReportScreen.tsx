@@ -53,7 +53,7 @@ export function ReportScreen(): ReactElement {
             field="providerNotes"
             noun="notes"
             label="Notes for your provider"
-            placeholder="Anything else they should know"
+            placeholder="Anything else to tell them"
           />
         </Section>
       </View>

@@ -114,7 +114,7 @@ describe('statistics', () => {
       createSessionOn('2026-12-20', { sideEffectIds: ['panic'] }),
     ];
 
-    expect(getText(buildReport({ sessions }))).toContain('Panic 2 of 3 sessions: Dec 20, Jan 5');
+    expect(getText(buildReport({ sessions }))).toContain('Panic 2 of 3 sessions: Dec 20; Jan 5');
   });
 
   test('counts coping runs by outcome', () => {
@@ -157,7 +157,7 @@ describe('statistics', () => {
   });
 
   test('gives the first and last day of a break', () => {
-    expect(getText(buildSampleReportWithout())).toContain('Nov 9, 2026 to Nov 18, 2026 Completed');
+    expect(getText(buildSampleReportWithout())).toContain('Nov 9 to Nov 18, 2026 Completed');
   });
 
   test('lists a day in the day-by-day table', () => {

@@ -13,7 +13,7 @@ import type { DateRange } from '@/src/types/common';
 import { createSeverityFrame, renderSeverityFrame } from './severityFrame';
 
 const WIDTH = 526;
-const HEIGHT = 150;
+const HEIGHT = 130;
 const MAX_TICK_COUNT = 7;
 
 /** Returns evenly spaced ticks, counted back from the end of `range`. */

@@ -1,13 +1,12 @@
 import { CORRELATION_NOTE } from '@/src/constants/labels';
+import { formatBreakDates } from '@/src/lib/breaks/breakHistory';
 import {
   BASELINE_DAY_COUNT,
   compareBreakPeriods,
   type MeasureComparison,
 } from '@/src/lib/breaks/compareBreakPeriods';
-import { getBreakRange } from '@/src/lib/breaks/getBreakRange';
-import { formatDateRange } from '@/src/lib/dates/formatDates';
 import { formatMean } from '@/src/lib/insights/describeInsights';
-import type { Markup } from '@/src/lib/pdf/markup';
+import { renderMarkup, type Markup } from '@/src/lib/pdf/markup';
 import { renderCard, renderNote, renderParagraph, renderTable } from '@/src/lib/reports/elements';
 import type { ReportData } from '@/src/lib/reports/reportData';
 import type { ToleranceBreak } from '@/src/types/toleranceBreak';
@@ -21,13 +20,13 @@ const STATUS_LABELS: Record<ToleranceBreak['status'], string> = {
 };
 
 const MEASURES = [
-  { sectionId: 'symptoms', key: 'severity', heading: 'Mean severity' },
-  { sectionId: 'sleep', key: 'sleepHours', heading: 'Mean hours of sleep' },
+  { sectionId: 'symptoms', key: 'severity', heading: 'Severity' },
+  { sectionId: 'sleep', key: 'sleepHours', heading: 'Hours of sleep' },
 ] as const;
 
-function describeComparison({ before, during }: MeasureComparison): string {
+function describeComparison({ before, during }: MeasureComparison): Markup | string {
   if (before.mean === null) return 'Not enough data';
-  return `${formatMean(before.mean)} before (${before.count}), ${formatMean(during.mean)} during (${during.count})`;
+  return renderMarkup`${formatMean(before.mean)} before (${before.count})<br>${formatMean(during.mean)} during (${during.count})`;
 }
 
 export function renderBreakSection(data: ReportData): Markup | null {
@@ -42,11 +41,9 @@ export function renderBreakSection(data: ReportData): Markup | null {
     .sort((first, second) => (first.startDate < second.startDate ? -1 : 1))
     .map((toleranceBreak) => {
       const comparison = compareBreakPeriods(toleranceBreak, journal.checkIns, today);
-      const breakRange = getBreakRange(toleranceBreak, today);
+      const { status, checkedDays, goalDays } = toleranceBreak;
       return [
-        breakRange && formatDateRange(breakRange),
-        STATUS_LABELS[toleranceBreak.status],
-        `${toleranceBreak.checkedDays.length} of ${toleranceBreak.goalDays}`,
+        renderMarkup`${formatBreakDates(toleranceBreak, today)}<br>${STATUS_LABELS[status]}, ${checkedDays.length} of ${goalDays}`,
         ...measures.map(({ key }) => describeComparison(comparison[key])),
       ];
     });
@@ -54,15 +51,14 @@ export function renderBreakSection(data: ReportData): Markup | null {
   return renderCard(TITLE, [
     renderTable(
       [
-        { heading: 'Dates', widthPercent: 25 },
-        ...['Status', 'Days checked'].map((heading) => ({ heading, widthPercent: 12 })),
+        { heading: 'Dates and days checked', widthPercent: 44 },
         ...measures.map(({ heading }) => ({ heading })),
       ],
       rows,
     ),
     measures.length > 0 &&
       renderNote(
-        `Before is the ${BASELINE_DAY_COUNT} days ahead of the break; check-in counts are in parentheses. ${CORRELATION_NOTE}.`,
+        `Means, with check-in counts in parentheses. Before is the ${BASELINE_DAY_COUNT} days ahead of the break. ${CORRELATION_NOTE}.`,
       ),
   ]);
 }

@@ -1,16 +1,16 @@
 import { groupBy } from '@/src/lib/collections/groupBy';
 import { getCopingToolName } from '@/src/lib/coping/copingTools';
 import type { Markup } from '@/src/lib/pdf/markup';
-import { renderCard, renderTable } from '@/src/lib/reports/elements';
+import { renderCard, renderTable, type Column } from '@/src/lib/reports/elements';
 import type { ReportData } from '@/src/lib/reports/reportData';
 import { formatInteger } from '@/src/lib/text/formatNumbers';
 import type { CopingRun } from '@/src/types/copingRun';
 
-const COUNT_COLUMNS: { heading: string; isCounted: (run: CopingRun) => boolean }[] = [
-  { heading: 'Started', isCounted: () => true },
-  { heading: 'Finished', isCounted: ({ completed }) => completed },
+const COUNT_COLUMNS: (Column & { isCounted: (run: CopingRun) => boolean })[] = [
+  { heading: 'Started', widthPercent: 14, isCounted: () => true },
+  { heading: 'Finished', widthPercent: 17, isCounted: ({ completed }) => completed },
   { heading: 'Felt better', isCounted: ({ outcome }) => outcome === 'better' },
-  { heading: 'Felt the same', isCounted: ({ outcome }) => outcome === 'same' },
+  { heading: 'Felt same', isCounted: ({ outcome }) => outcome === 'same' },
   { heading: 'Felt worse', isCounted: ({ outcome }) => outcome === 'worse' },
 ];
 
@@ -29,8 +29,8 @@ export function renderCopingSection({ copingRuns }: ReportData): Markup | null {
     'Coping tools',
     renderTable(
       [
-        { heading: 'Tool', widthPercent: 30 },
-        ...COUNT_COLUMNS.map(({ heading }) => ({ heading, isNumeric: true })),
+        { heading: 'Tool', widthPercent: 33 },
+        ...COUNT_COLUMNS.map((column) => ({ ...column, isNumeric: true })),
       ],
       rows,
     ),

@@ -15,7 +15,7 @@ import type { ReportData } from '@/src/lib/reports/reportData';
 
 const FULL_WIDTH = 526;
 const HALF_WIDTH = 253;
-const CHART_HEIGHT = 135;
+const CHART_HEIGHT = 125;
 
 /** Both charts plot severity, so neither appears without the symptoms section. */
 export function renderCorrelationSections(data: ReportData, insights: Insights): Markup | null {

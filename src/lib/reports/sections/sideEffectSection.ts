@@ -1,10 +1,11 @@
 import { DISTRESS_SIDE_EFFECT_IDS, PRIORITY_SIDE_EFFECT_IDS } from '@/src/constants/content';
 import { getEffectLabel } from '@/src/lib/content/contentLabels';
 import { countRangeDays } from '@/src/lib/dates/dayIndex';
-import { formatFullDate, formatShortDate } from '@/src/lib/dates/formatDates';
+import { formatFullDate } from '@/src/lib/dates/formatDates';
 import { getTimestampDate } from '@/src/lib/dates/localDate';
 import type { Markup } from '@/src/lib/pdf/markup';
 import { renderCard, renderFacts, renderParagraph } from '@/src/lib/reports/elements';
+import { formatDateList } from '@/src/lib/reports/formatDateList';
 import type { ReportData } from '@/src/lib/reports/reportData';
 import { formatCount, formatInteger } from '@/src/lib/text/formatNumbers';
 import { countSideEffects, isPrioritySideEffect } from '@/src/lib/whatHelps/computeWhatHelps';
@@ -56,7 +57,7 @@ function listDates({ sessions, range }: ReportData, sideEffectId: string): strin
   const listedDates = dates.slice(isYearShown ? -MAX_FULL_DATE_COUNT : -MAX_SHORT_DATE_COUNT);
   const list = isYearShown
     ? listedDates.map(formatFullDate).join('; ')
-    : listedDates.map(formatShortDate).join(', ');
+    : formatDateList(listedDates);
   const earlierCount = dates.length - listedDates.length;
   return earlierCount > 0 ? `${formatCount(earlierCount, 'earlier day')}, then ${list}` : list;
 }

@@ -30,8 +30,8 @@ export function renderWhatHelpedSection(
     renderTable(
       [
         { heading: 'Condition (sessions)', widthPercent: 23 },
-        { heading: 'Product', widthPercent: 22 },
-        { heading: 'Helped a lot or fully', isNumeric: true, widthPercent: 16 },
+        { heading: 'Product', widthPercent: 24 },
+        { heading: 'Helped a lot or fully', isNumeric: true, widthPercent: 10.5 },
         { heading: 'Top effect, and any panic, anger or felt unsafe' },
       ],
       conditions.flatMap((condition) =>
