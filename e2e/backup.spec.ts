@@ -14,6 +14,7 @@ test('an encrypted backup restores the journal after delete-all', async ({ page 
   const downloadEvent = page.waitForEvent('download', { timeout: KEY_DERIVATION_TIMEOUT_MS });
   await page.getByRole('button', { name: 'Make backup' }).click();
   const backupPath = await (await downloadEvent).path();
+  await page.getByRole('button', { name: 'Yes, I saved it' }).click();
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');

@@ -25,7 +25,6 @@ import { useServices } from './useServices';
 
 const INITIAL_VALUES: BackupFormValues = { protection: null, password: '', confirmation: '' };
 const FAILURE_MESSAGE = 'The backup couldn’t be made. Check your phone’s free space and try again.';
-const TOO_LARGE_MESSAGE = `This backup would be over ${MAX_BACKUP_SIZE_LABEL}, which is too large to restore. A backup without a password is smaller, and so are spreadsheets.`;
 
 export type BackupForm = {
   values: BackupFormValues;
@@ -59,12 +58,11 @@ export function useBackupForm(): BackupForm {
     const { text, invalidValueCount } = await serializeBackup(backup);
     const options = { password: values.password, cipher, onProgress: setProgress, signal };
     const contents = hasPassword ? await encryptBackup(text, options) : text;
-    if (contents.length > MAX_BACKUP_BYTE_COUNT) return setFailureMessage(TOO_LARGE_MESSAGE);
+    if (contents.length > MAX_BACKUP_BYTE_COUNT) return explainSizeLimit();
 
     const fileName = `evenkeel-backup-${getTimestampDate(backup.createdAt)}.json`;
     await shareFile({ fileName, mimeType: 'application/json', contents, encoding: 'utf8' }, signal);
-    if (!backup.isPartial) updateSettings({ lastBackupAt: backup.createdAt });
-    reportResult(backup, invalidValueCount);
+    void confirmBackupSaved(backup, invalidValueCount);
   }
 
   const { isRunning, startTask } = useExclusiveTask(shareBackup, () =>
@@ -93,17 +91,34 @@ export function useBackupForm(): BackupForm {
   };
 }
 
-/** The share sheet does not report a cancellation, so no message claims that the file was saved. */
-function reportResult({ isPartial }: Backup, invalidValueCount: number): void {
-  if (!isPartial && invalidValueCount === 0) {
-    showToast('Backup made. Check that it’s where you saved it.');
-    return;
-  }
+function explainSizeLimit(): void {
   void showDialog({
-    title: 'Backup made, with gaps',
-    message: isPartial
-      ? 'It holds everything that could be read. What couldn’t be read is only on this phone.'
-      : `It keeps a copy of ${formatCount(invalidValueCount, 'damaged item')} that won’t show in your journal after a restore. Everything else will.`,
+    title: 'No backup was made',
+    message: `It would be over ${MAX_BACKUP_SIZE_LABEL}, which is too large to restore. A backup without a password is smaller, and so are spreadsheets.`,
     actions: [{ id: 'close', label: 'OK' }],
   });
+}
+
+function describeGaps({ isPartial }: Backup, invalidValueCount: number): string | null {
+  if (isPartial) {
+    return 'It has gaps. It holds everything that could be read, and the rest is only on this phone.';
+  }
+  if (invalidValueCount === 0) return null;
+  return `It keeps a copy of ${formatCount(invalidValueCount, 'damaged item')} that won’t show in your journal after a restore. Everything else will.`;
+}
+
+/** The share sheet does not report a cancellation, so only the user's answer sets `lastBackupAt`. */
+async function confirmBackupSaved(backup: Backup, invalidValueCount: number): Promise<void> {
+  const actionId = await showDialog({
+    title: 'Did you save the backup?',
+    message:
+      describeGaps(backup, invalidValueCount) ??
+      'Evenkeel can’t tell whether the file was saved or sent.',
+    actions: [
+      { id: 'saved', label: 'Yes, I saved it' },
+      { id: 'unsaved', label: 'No, not yet', variant: 'plain' },
+    ],
+  });
+  if (actionId === 'unsaved') showToast('No new backup. Tap Make backup to try again.');
+  if (actionId === 'saved' && !backup.isPartial) updateSettings({ lastBackupAt: backup.createdAt });
 }

@@ -33,7 +33,7 @@ export function BackupFields({ form, children }: Props): ReactElement {
       <View ref={registerField('protection')}>
         <Section
           title="New backup"
-          description="One file with your whole journal. Keep it somewhere other than this phone."
+          description="Your journal in one file. Keep it somewhere other than this phone."
         >
           <FieldError message={getError('protection')} />
           <View role="radiogroup" aria-label="Backup protection" className="gap-2">

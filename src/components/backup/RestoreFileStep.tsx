@@ -42,7 +42,7 @@ export function RestoreFileStep({ error, onResult }: Props): ReactElement {
       {message ? (
         <EmptyState
           icon="alert-circle"
-          tone="caution"
+          tone="neutral"
           title={message.title}
           message={`${message.advice} Nothing on this phone has changed.`}
         />

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
@@ -9,6 +9,7 @@ import { StackScreen } from '@/src/components/ui/StackScreen';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { useExclusiveTask } from '@/src/hooks/useExclusiveTask';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
+import { useScrollToField } from '@/src/hooks/useScrollToField';
 import { decryptBackup } from '@/src/lib/backup/backupEncryption';
 import { createFailure, type ParseResult } from '@/src/lib/backup/parseBackup';
 import { normalizePassword } from '@/src/lib/backup/password';
@@ -31,7 +32,13 @@ export function RestorePasswordStep({ encryptedBackup, onResult }: Props): React
   const [isVisible, setIsVisible] = useState(false);
   const [error, setError] = useState<string | null>(null);
   const [progress, setProgress] = useState(0);
+  const { scrollRef, contentRef, registerField, scrollToField } = useScrollToField<'password'>();
   useAnnouncement(TITLE);
+
+  function showError(message: string): void {
+    setError(message);
+    scrollToField('password');
+  }
 
   async function openBackup(signal: AbortSignal): Promise<void> {
     setError(null);
@@ -41,7 +48,7 @@ export function RestorePasswordStep({ encryptedBackup, onResult }: Props): React
     const result = await decryptBackup(encryptedBackup, options);
     if (result.status === 'failed' && result.error === 'wrongPassword') {
       const { title, advice } = RESTORE_ERROR_MESSAGES.wrongPassword;
-      setError(`${title}. ${advice}`);
+      showError(`${title}. ${advice}`);
     } else if (!signal.aborted) onResult(result);
   }
 
@@ -50,13 +57,14 @@ export function RestorePasswordStep({ encryptedBackup, onResult }: Props): React
   );
 
   function submitPassword(): void {
-    if (normalizePassword(password) === '') setError('Enter the password for this backup.');
+    if (normalizePassword(password) === '') showError('Enter the password for this backup.');
     else startTask();
   }
 
   return (
     <StackScreen
       title="Restore"
+      scrollRef={scrollRef}
       footer={
         <>
           {isRunning && <PasswordProgress label="Unlocking your backup" progress={progress} />}
@@ -64,24 +72,28 @@ export function RestorePasswordStep({ encryptedBackup, onResult }: Props): React
         </>
       }
     >
-      <Card className="py-1">
-        <ListRow
-          title={TITLE}
-          subtitle="Enter the one you chose for it."
-          leading={<IconTile icon="lock-closed" />}
-        />
-        <PasswordField
-          label="Password"
-          value={password}
-          error={error}
-          isVisible={isVisible}
-          readOnly={isRunning}
-          returnKeyType="done"
-          onChangeText={setPassword}
-          onSubmitEditing={submitPassword}
-        />
-        <SwitchRow title="Show password" isOn={isVisible} onChange={setIsVisible} />
-      </Card>
+      <View ref={contentRef}>
+        <Card className="py-1">
+          <ListRow
+            title={TITLE}
+            subtitle="Enter the one you chose for it."
+            leading={<IconTile icon="lock-closed" />}
+          />
+          <View ref={registerField('password')}>
+            <PasswordField
+              label="Password"
+              value={password}
+              error={error}
+              isVisible={isVisible}
+              readOnly={isRunning}
+              returnKeyType="done"
+              onChangeText={setPassword}
+              onSubmitEditing={submitPassword}
+            />
+          </View>
+          <SwitchRow title="Show password" isOn={isVisible} onChange={setIsVisible} />
+        </Card>
+      </View>
     </StackScreen>
   );
 }

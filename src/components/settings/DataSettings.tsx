@@ -2,25 +2,19 @@ import type { ReactElement } from 'react';
 
 import { AppLockRow } from '@/src/components/lock/AppLockRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
-import { formatFullDate } from '@/src/lib/dates/formatDates';
-import { getTimestampDate } from '@/src/lib/dates/localDate';
-import { useSetting } from '@/src/stores/settingsStore';
+import { useLastBackupLabel } from '@/src/hooks/useLastBackupLabel';
 
 import { LinkRow } from './LinkRow';
 
 export function DataSettings(): ReactElement {
-  const lastBackupAt = useSetting('lastBackupAt');
+  const lastBackupLabel = useLastBackupLabel();
 
   return (
     <RowGroup>
       <AppLockRow />
       <LinkRow
         title="Back up and export"
-        subtitle={
-          lastBackupAt
-            ? `Last backup ${formatFullDate(getTimestampDate(lastBackupAt))}`
-            : 'No backup yet'
-        }
+        subtitle={lastBackupLabel}
         icon="archive"
         routeName="Backup"
       />

@@ -8,11 +8,13 @@ import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { StackScreen } from '@/src/components/ui/StackScreen';
 import { useDeleteAllForm } from '@/src/hooks/useDeleteAllForm';
+import { useLastBackupLabel } from '@/src/hooks/useLastBackupLabel';
 
 export function DeleteAllScreen(): ReactElement {
   const navigation = useNavigation();
   const form = useDeleteAllForm();
   const { scrollRef } = form.scroller;
+  const lastBackupLabel = useLastBackupLabel();
 
   return (
     <StackScreen
@@ -24,7 +26,7 @@ export function DeleteAllScreen(): ReactElement {
         <RowGroup>
           <ListRow
             title="Make a backup first"
-            subtitle="So you can restore it later"
+            subtitle={lastBackupLabel}
             leading={<IconTile icon="archive" />}
             onPress={() => navigation.navigate('Backup')}
           />

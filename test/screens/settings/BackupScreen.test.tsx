@@ -41,22 +41,52 @@ test('preselects neither option and asks for one', async () => {
 });
 
 test('shares one plain file for a double tap', async () => {
-  const { user, sharedFiles } = await renderBackupScreen(/^Without/);
+  const { user, services, sharedFiles } = await renderBackupScreen(/^Without/);
+  const resumeBackup = suspendNextBackup(services.storage);
 
   await user.press(getButton('Make backup'));
   await pressButtons(user, 'Make backup');
+  await resumeBackup();
+  await advanceTime(DOUBLE_TAP_WINDOW_MS);
 
   expect(sharedFiles.map(({ fileName }) => fileName)).toEqual(['evenkeel-backup-2027-01-10.json']);
   expect((await parseValidBackup(sharedFiles[0].contents)).journal).toMatchObject(journal);
 });
 
-test('shows the time of the last backup after a restart', async () => {
+test('shows the time of a confirmed backup after a restart', async () => {
+  const { user, restartApp } = await renderBackupScreen(/^Without/);
+  await pressButtons(user, 'Make backup', 'Yes, I saved it');
+
+  await restartApp('/backup');
+
+  expect(screen.getByText('Jan 10, 2027 at 9:41 AM')).toBeOnTheScreen();
+});
+
+test('records no backup when the user did not save the file', async () => {
+  const { user } = await renderBackupScreen(/^Without/);
+
+  await pressButtons(user, 'Make backup', 'No, not yet');
+
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+});
+
+test('records no backup when the app closes before the confirmation', async () => {
   const { user, restartApp } = await renderBackupScreen(/^Without/);
   await pressButtons(user, 'Make backup');
 
   await restartApp('/backup');
 
-  expect(screen.getByText('Jan 10, 2027 at 9:41 AM')).toBeOnTheScreen();
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+});
+
+test('Delete all data shows that a declined backup does not exist', async () => {
+  const { user } = await renderApp({ path: '/settings/delete-all', journal });
+  await pressButtons(user, /^Make a backup first/);
+  await user.press(getRadio(/^Without/));
+
+  await pressButtons(user, 'Make backup', 'No, not yet', 'Back');
+
+  expect(getButton('Make a backup first, No backup yet')).toBeOnTheScreen();
 });
 
 test('encrypts with the documented KDF parameters', async () => {
