@@ -12,7 +12,12 @@ const RESERVED_HEIGHTS = {
   regular: { fixed: 340, text: 120 },
 };
 
-type PlayerMetrics = { animationSize: number; isCompact: boolean };
+type PlayerMetrics = {
+  animationSize: number;
+  isCompact: boolean;
+  /** True if a long cue needs the whole height, so that an animation would push it out of view. */
+  isFilledByText: boolean;
+};
 
 /** Sizes the animation from the window, not from the text, so that it holds still between cues. */
 export function usePlayerMetrics(): PlayerMetrics {
@@ -21,10 +26,11 @@ export function usePlayerMetrics(): PlayerMetrics {
   const safeHeight = height - insets.top - insets.bottom;
   const isCompact = safeHeight < COMPACT_MAX_HEIGHT || fontScale >= COMPACT_MIN_FONT_SCALE;
   const { fixed, text } = RESERVED_HEIGHTS[isCompact ? 'compact' : 'regular'];
-  const availableSize = Math.min(
-    safeHeight - fixed - text * fontScale ** 2,
-    width - HORIZONTAL_MARGIN,
-    MAX_ANIMATION_SIZE,
-  );
-  return { animationSize: Math.max(availableSize, MIN_ANIMATION_SIZE), isCompact };
+  const availableHeight = safeHeight - fixed - text * fontScale ** 2;
+  const availableSize = Math.min(availableHeight, width - HORIZONTAL_MARGIN, MAX_ANIMATION_SIZE);
+  return {
+    animationSize: Math.max(availableSize, MIN_ANIMATION_SIZE),
+    isCompact,
+    isFilledByText: availableHeight <= 0,
+  };
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
-import { ButtonRow } from '@/src/components/ui/ButtonRow';
 import { Text } from '@/src/components/ui/Text';
 import { useCueFeedback } from '@/src/hooks/useCueFeedback';
 import { usePlaybackTimer } from '@/src/hooks/usePlaybackTimer';
@@ -41,7 +40,9 @@ export function PlaybackView({ tool, activeRun, isScreenReaderEnabled }: Props):
   const isDim = isSleepTool(tool);
   const remainingTime = formatRemainingTime(getRemainingSeconds(timeline.durationMs, elapsedMs));
 
-  const { animationSize, isCompact } = usePlayerMetrics();
+  const { animationSize, isCompact, isFilledByText } = usePlayerMetrics();
+  // The disc paces a breath. Every other animation only illustrates the text.
+  const hasAnimation = !isFilledByText || Boolean(cue.breathPhase);
   const togglePause = useSinglePress(isPlaying ? pausePlayer : resumePlayer);
   const skipStep = useSinglePress(skipPlayerStep);
   usePlaybackTimer(playback);
@@ -52,20 +53,29 @@ export function PlaybackView({ tool, activeRun, isScreenReaderEnabled }: Props):
       title={tool.name}
       headerAction={!isScreenReaderEnabled && <SpokenGuidanceButton />}
       footer={
-        <ButtonRow>
-          <Button label="End" variant={isDim ? 'inverse' : 'secondary'} onPress={endPlayer} />
+        // Unlike ButtonRow it never wraps: the longer label, Resume, must not rearrange the buttons.
+        <View className="flex-row gap-3">
+          <Button
+            label="End"
+            variant={isDim ? 'inverse' : 'secondary'}
+            className="flex-1"
+            onPress={endPlayer}
+          />
           <Button
             label={isPlaying ? 'Pause' : 'Resume'}
             icon={isPlaying ? 'pause' : 'play'}
             variant={isDim ? 'secondary' : 'primary'}
+            className="min-w-[48%] max-w-[70%]"
             onPress={togglePause}
           />
-        </ButtonRow>
+        </View>
       }
     >
       {isPlaying && <KeepAwake />}
       <View className={`grow items-center justify-center ${isCompact ? 'gap-3' : 'gap-8'}`}>
-        <ToolAnimation tool={tool} activeRun={activeRun} cue={cue} size={animationSize} />
+        {hasAnimation && (
+          <ToolAnimation tool={tool} activeRun={activeRun} cue={cue} size={animationSize} />
+        )}
         <CueText cue={cue} isDim={isDim} isCompact={isCompact} />
       </View>
       <View className="-mb-4 -mr-3 -mt-3 flex-row flex-wrap items-center justify-between">
@@ -77,6 +87,7 @@ export function PlaybackView({ tool, activeRun, isScreenReaderEnabled }: Props):
           icon="play-skip-forward-outline"
           variant="plain"
           size="compact"
+          className="ml-auto"
           onPress={skipStep}
         />
       </View>

@@ -20,7 +20,7 @@ export function PlayerIntro({ tool, title, text }: Props): ReactElement {
         <View className={`pb-5 ${isDim ? 'opacity-50' : 'opacity-100'}`}>
           {/* In the `caution` tone the hills and sun would look like a desert, a common trigger. */}
           <Illustration
-            icon={isDim ? tool.icon : undefined}
+            icon={isDim ? 'moon' : undefined}
             tone={isDim ? 'info' : 'primary'}
             height={180}
           />
