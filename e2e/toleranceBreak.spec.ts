@@ -14,3 +14,13 @@ test('starts a break from Home and checks off today', async ({ page }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('Day 1 · 1 of 7 days checked')).toBeVisible();
 });
+
+test('Check off today is in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/break?scenario=empty');
+
+  await page.getByRole('button', { name: 'Plan a break' }).click();
+  await page.getByRole('button', { name: 'Start break' }).click();
+
+  await expect(page.getByRole('button', { name: 'Check off today' })).toBeInViewport({ ratio: 1 });
+});

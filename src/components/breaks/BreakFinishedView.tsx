@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
-import { Illustration } from '@/src/components/ui/Illustration';
+import { EmptyState } from '@/src/components/ui/EmptyState';
 import { SubScreen } from '@/src/components/ui/SubScreen';
-import { Text } from '@/src/components/ui/Text';
 import { formatCheckedDays, hasElapsedDays } from '@/src/lib/breaks/breakProgress';
 import { saveDayCheck } from '@/src/stores/breakStore';
 import { useToday } from '@/src/stores/clockStore';
@@ -12,9 +10,6 @@ import type { ToleranceBreak } from '@/src/types/toleranceBreak';
 
 import { BreakComparisonSection } from './BreakComparisonSection';
 import { LowerToleranceNotice } from './LowerToleranceNotice';
-
-/** Low enough that the tolerance notice is visible without scrolling on a small phone. */
-const ILLUSTRATION_HEIGHT = 112;
 
 type Props = {
   finishedBreak: ToleranceBreak;
@@ -45,15 +40,10 @@ export function BreakFinishedView({
       onExit={onClose}
       footer={<Button label="Done" onPress={onClose} />}
     >
-      <Illustration height={ILLUSTRATION_HEIGHT} />
-      <View className="gap-0.5">
-        <Text role="heading" variant="section" className="text-center">
-          {isCompleted ? 'You reached your goal' : 'Saved in Past breaks'}
-        </Text>
-        <Text color="foregroundSecondary" className="text-center">
-          {formatCheckedDays(finishedBreak)}
-        </Text>
-      </View>
+      <EmptyState
+        title={isCompleted ? 'You reached your goal' : 'Saved in Past breaks'}
+        message={formatCheckedDays(finishedBreak)}
+      />
       {hasDays && <LowerToleranceNotice />}
       {lastCheckedDate !== undefined && (
         <Button
