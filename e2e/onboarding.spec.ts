@@ -33,3 +33,11 @@ test('a double tap on Finish leads to Home, not to the tab beneath the button', 
 
   await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
 });
+
+test('the disclaimer’s title is in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openApp(page, '/');
+
+  await expect(page.getByText('Not medical care')).toBeInViewport({ ratio: 1 });
+});

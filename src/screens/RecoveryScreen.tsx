@@ -8,6 +8,7 @@ import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
+import { useAnnouncement } from '@/src/hooks/useScreenReader';
 
 const CONTENT_BY_CAUSE = {
   readFailed: {
@@ -36,13 +37,14 @@ type Props = {
 export function RecoveryScreen({ cause, onRetry }: Props): ReactElement {
   const [view, setView] = useState<'overview' | 'backup' | 'deleteAll'>('overview');
   const viewProps = { isPartial: cause !== 'renderError', onBack: () => setView('overview') };
+  useAnnouncement(view === 'overview' ? CONTENT_BY_CAUSE[cause].title : null);
 
   if (view === 'backup') return <RecoveryBackup {...viewProps} />;
   if (view === 'deleteAll') return <RecoveryDeleteAll {...viewProps} onJournalErased={onRetry} />;
 
   return (
     <ScreenLayout footer={onRetry && <Button label="Try again" onPress={onRetry} />}>
-      <EmptyState icon="construct" tone="caution" {...CONTENT_BY_CAUSE[cause]} />
+      <EmptyState icon="construct" tone="neutral" {...CONTENT_BY_CAUSE[cause]} />
       <RowGroup>
         <ListRow
           title="Make a backup"

@@ -118,6 +118,12 @@ describe('the recovery screen', () => {
 
   afterEach(() => jest.mocked(console.error).mockRestore?.());
 
+  test('is announced', async () => {
+    const { services } = await renderAfterFailedLoad();
+
+    expect(services.screenReader.announcements).toContain('Your journal didn’t open');
+  });
+
   test('backs up what could be read, and writes nothing', async () => {
     const app = await renderAfterFailedLoad();
 

@@ -73,7 +73,7 @@ export function CrisisFallbackDialog({ action }: { action: CrisisAction }): Reac
         </>
       }
     >
-      <View className="rounded-card bg-danger-container p-4">
+      <View className="rounded-card bg-danger-container px-1.5 py-3">
         <Text
           selectable
           aria-label={spokenAddress}

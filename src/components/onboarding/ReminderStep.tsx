@@ -10,7 +10,6 @@ export function ReminderStep(): ReactElement {
     <>
       <StepIntro
         icon="notifications"
-        tone="caution"
         title="Want a reminder?"
         message="It’s optional, and you can change it in Settings. Missing a day is fine."
       />

@@ -9,7 +9,7 @@ type NoticeProps = ComponentProps<typeof Notice>;
 const OFFLINE_NOTICE: NoticeProps = {
   tone: 'caution',
   icon: 'cloud-offline',
-  message: 'You’re offline. A tip needs an internet connection. Your journal doesn’t.',
+  message: 'You’re offline. Connect to leave a tip.',
 };
 
 const NOTICE_BY_STATUS: Partial<Record<TipStatus, NoticeProps>> = {

@@ -41,7 +41,8 @@ export function getCardContent(card: EmergencyCard): CardContent {
     sections,
     crisisLine: {
       heading: CRISIS_LINE.name,
-      text: `Call ${CRISIS_LINE.callInstruction} · Text ${CRISIS_LINE.textNumber}`,
+      // The no-break space keeps the number on one line with its verb.
+      text: `Call ${CRISIS_LINE.callInstruction} · Text\u00a0${CRISIS_LINE.textNumber}`,
       spokenText: `Call ${CRISIS_LINE.spokenCallInstruction}, or text ${CRISIS_LINE.spokenTextNumber}`,
     },
     isEmpty: name === '' && sections.length === 0,

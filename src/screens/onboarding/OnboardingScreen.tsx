@@ -8,6 +8,7 @@ import { WelcomeStep } from '@/src/components/onboarding/WelcomeStep';
 import { Button } from '@/src/components/ui/Button';
 import { ScreenLayout } from '@/src/components/ui/ScreenLayout';
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { updateSettings } from '@/src/stores/settingsStore';
 
@@ -31,6 +32,17 @@ export function OnboardingScreen({ navigation, route }: ScreenProps<'Onboarding'
 
   useAndroidBack(goBack, !isFirstStep);
 
+  // In a short window a second footer button would cover the disclaimer.
+  const isShortWindow = useIsShortWindow();
+  const restoreButton = isFirstStep && (
+    <Button
+      label="Restore from a backup"
+      variant="plain"
+      size="compact"
+      onPress={() => navigation.navigate('OnboardingRestore')}
+    />
+  );
+
   return (
     <ScreenLayout
       key={stepIndex}
@@ -38,18 +50,12 @@ export function OnboardingScreen({ navigation, route }: ScreenProps<'Onboarding'
       footer={
         <>
           <Button label={isLastStep ? 'Finish' : 'Continue'} onPress={goForward} />
-          {isFirstStep && (
-            <Button
-              label="Restore from a backup"
-              variant="plain"
-              size="compact"
-              onPress={() => navigation.navigate('OnboardingRestore')}
-            />
-          )}
+          {!isShortWindow && restoreButton}
         </>
       }
     >
       <Step />
+      {isShortWindow && restoreButton}
     </ScreenLayout>
   );
 }

@@ -22,7 +22,7 @@ export function TipScreen({ navigation }: ScreenProps<'Tip'>): ReactElement {
         return <Button label="Try again" onPress={reloadOffer} />;
       case 'unavailable':
       case 'purchased':
-        return <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />;
+        return <Button label="Done" onPress={() => navigation.goBack()} />;
       default:
         return (
           <Button

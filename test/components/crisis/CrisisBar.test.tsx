@@ -20,7 +20,7 @@ test.each([
 test.each([
   [/^Call the/, '988, then press 1'],
   [/^Text the/, '838255'],
-  [/^Chat with/, CHAT_URL],
+  [/^Chat with/, 'veteranscrisisline.net/get-help-now/chat/'],
 ])('%s shows %s when the device cannot open it', async (name, address) => {
   const { user } = await renderApp({ fakeOptions: { crisis: 'unavailable' } });
 
