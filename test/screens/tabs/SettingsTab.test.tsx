@@ -4,6 +4,10 @@ import { settingsStore } from '@/src/stores/settingsStore';
 import { getButton } from '@/test/support/queries';
 import { renderApp } from '@/test/support/renderApp';
 
+function getLockSwitch() {
+  return screen.getByRole('switch', { name: /^App lock/ });
+}
+
 test.each([
   ['radio', 'Dark', { theme: 'dark' }],
   ['radio', 'mg/g', { unitsPct: false }],
@@ -43,4 +47,52 @@ test('leads to the disclaimer, the privacy statement and the evidence note', asy
   for (const text of [/not a medical device/, /stored only on this phone/, /2023 VA\/DoD/]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+describe('the App lock switch', () => {
+  test('protects the app switcher at once', async () => {
+    const { user, services } = await renderApp({ path: '/settings' });
+
+    await user.press(getLockSwitch());
+
+    expect(services.authentication.isAppSwitcherProtected).toBe(true);
+  });
+
+  test('locks the next launch', async () => {
+    const { user, restartApp } = await renderApp({ path: '/settings' });
+
+    await user.press(getLockSwitch());
+    await restartApp();
+
+    expect(getButton('Unlock')).toBeOnTheScreen();
+  });
+
+  test('asks for a passcode on a device without one', async () => {
+    const { user } = await renderApp({
+      path: '/settings',
+      fakeOptions: { authentication: 'not-enrolled' },
+    });
+
+    await user.press(getLockSwitch());
+
+    expect(screen.getByText('Set a phone passcode first')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['authenticated', false],
+    ['notEnrolled', false],
+    ['cancelled', true],
+    ['failed', true],
+  ])('after turning it off with the result %s, checked is %s', async (result, checked) => {
+    const { user, services } = await renderApp({
+      path: '/settings',
+      settings: { appLockEnabled: true },
+    });
+    await user.press(getButton('Unlock'));
+    services.authentication.result = result;
+
+    await user.press(getLockSwitch());
+
+    expect(screen.getByRole('switch', { name: /^App lock/, checked })).toBeOnTheScreen();
+  });
 });
