@@ -117,6 +117,15 @@ for (const [textName, text] of [
   });
 }
 
+test('a table of breaks that is taller than a page leaves no page blank', async ({ page }) => {
+  const records = createHeaviestRecords();
+  const breaks = Array(40).fill(records.breaks[0]);
+
+  const { pageTexts } = await printPdf(page, renderReport({}, { ...records, breaks }));
+
+  expect(pageTexts.filter((text) => /^\s*Page \d+ of \d+\s*$/.test(text))).toEqual([]);
+});
+
 test('the disclaimer is never alone on the last page', async ({ page }) => {
   const html = renderReport({ providerQuestions: 'Why?', providerNotes: 'A new job.' });
 

@@ -14,7 +14,7 @@ section { margin-top: 10pt; }
 h2 { margin-bottom: 5pt; padding-bottom: 2.5pt; border-bottom: 0.75pt solid ${colors.foregroundSecondary}; font-size: 11pt; color: ${colors.onPrimaryContainer}; break-after: avoid; }
 .card, .card-row, tr, footer { break-inside: avoid; }
 .card-row { display: flex; gap: 20pt; }
-.card-row > section { flex: 1; min-width: 0; }
+.card-row > section { flex: 1; min-width: 0; break-inside: auto; }
 .note { margin-top: 3pt; font-size: 8pt; color: ${colors.foregroundSecondary}; }
 .figures { display: flex; font-size: 12pt; }
 .figures > div { flex: 1; }
