@@ -1,8 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { Line, Scatter } from 'victory-native';
+import { HorizontalBar, Line, Scatter } from 'victory-native';
 
 import { generateJournal } from '@/dev/scenarios/generateJournal';
-import { BarChart } from '@/src/components/insights/BarChart';
+import { BarLabel } from '@/src/components/ui/BarLabel';
 import { addDaysToDate } from '@/src/lib/dates/dayIndex';
 import { completeCheckIn } from '@/test/support/checkInFlow';
 import {
@@ -17,6 +17,7 @@ import { renderApp, suspendAppUntil } from '@/test/support/renderApp';
 
 const TOO_FEW_MESSAGE = 'Log a few more days to see patterns.';
 const TREND_TITLE = 'Symptom severity';
+const CLUSTERS_TITLE = 'What affects you most';
 const NEXT_DAY_TITLE = 'Use and the next day';
 
 /** Returns one check-in per item of `severities`, the last of them today. */
@@ -66,22 +67,21 @@ test.each(['History', 'Report'])('the header opens %s', async (name) => {
   expect(getHeading(new RegExp(name, 'i'))).toBeOnTheScreen();
 });
 
-test('a bar chart shrinks with its labels', async () => {
+test('a wrapped label moves only its own bar and those below it', async () => {
   await openInsights({ checkIns: createRecentCheckIns([4, 5, 6]) });
-  const chart = screen.UNSAFE_getAllByType(BarChart)[0];
-  const labelViews = chart.findAll(
-    (node) => node.type === 'View' && node.props.onLayout && node.props.style?.bottom,
+  await layOutCharts(CLUSTERS_TITLE);
+  const labelViews = getCard(CLUSTERS_TITLE)
+    .UNSAFE_getAllByType(BarLabel)
+    .map(({ parent }) => parent);
+
+  await act(async () =>
+    [22, 44, 22, 22].forEach((height, index) =>
+      labelViews[index].props.onLayout({ nativeEvent: { layout: { height } } }),
+    ),
   );
-  const layOutLabels = (height: number) =>
-    act(async () =>
-      labelViews.forEach((view) => view.props.onLayout({ nativeEvent: { layout: { height } } })),
-    );
-  await layOutLabels(88);
 
-  await layOutLabels(22);
-
-  // Four rows of 44, plus the axis of 14, less the label of 22.
-  expect(labelViews[0]).toHaveStyle({ bottom: 168 });
+  const [track] = getCard(CLUSTERS_TITLE).UNSAFE_getAllByType(HorizontalBar);
+  expect(track.props.points.map(({ y }) => y)).toEqual([30, 96, 140, 184]);
 });
 
 describe('trend', () => {

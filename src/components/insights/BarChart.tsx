@@ -15,6 +15,7 @@ const BAR_CORNERS = { topLeft: 4, topRight: 4, bottomLeft: 4, bottomRight: 4 };
 const LABEL_GAP = 4;
 const ROW_GAP = 10;
 const AXIS_HEIGHT = 14;
+const LABEL_MARGIN = LABEL_GAP + BAR_THICKNESS + ROW_GAP;
 
 type Props = {
   bars: { label: string; value: number; valueLabel: string }[];
@@ -24,17 +25,12 @@ type Props = {
 
 /**
  * Horizontal bars on one canvas. The labels above them are native text, so that they wrap, scale
- * and reach a screen reader. Every row takes the height of the tallest label.
+ * and reach a screen reader. Each bar is positioned from the measured heights of the labels.
  */
 export function BarChart({ bars, maxValue, axisTitle }: Props): ReactElement {
   const { colors } = useTheme();
   const axisStyle = useChartAxisStyle();
   const [heightByLabel, setHeightByLabel] = useState<Record<string, number>>({});
-  const labelHeight = Math.max(
-    TYPE_SCALE.body.lineHeight,
-    ...bars.map(({ label }) => heightByLabel[label] ?? 0),
-  );
-  const rowHeight = labelHeight + LABEL_GAP + BAR_THICKNESS + ROW_GAP;
 
   function recordLabelHeight(label: string, event: LayoutChangeEvent): void {
     const { height } = event.nativeEvent.layout;
@@ -42,13 +38,20 @@ export function BarChart({ bars, maxValue, axisTitle }: Props): ReactElement {
   }
 
   function alignWithRows(points: PointsArray): PointsArray {
-    const offset = labelHeight + LABEL_GAP + BAR_THICKNESS / 2;
-    return points.map((point, index) => ({ ...point, y: index * rowHeight + offset }));
+    const labelHeights = bars.map(
+      ({ label }) => heightByLabel[label] ?? TYPE_SCALE.body.lineHeight,
+    );
+    return points.map((point, index) => {
+      const rowBottom = labelHeights
+        .slice(0, index + 1)
+        .reduce((sum, height) => sum + height + LABEL_MARGIN, 0);
+      return { ...point, y: rowBottom - ROW_GAP - BAR_THICKNESS / 2 };
+    });
   }
 
   return (
     <View className="gap-0.5">
-      <View style={{ height: bars.length * rowHeight + AXIS_HEIGHT }}>
+      <View style={{ paddingBottom: AXIS_HEIGHT }}>
         <View aria-hidden className="pointer-events-none absolute inset-0">
           <CartesianChart
             orientation="horizontal"
@@ -78,11 +81,10 @@ export function BarChart({ bars, maxValue, axisTitle }: Props): ReactElement {
             }
           </CartesianChart>
         </View>
-        {bars.map(({ label, valueLabel }, index) => (
+        {bars.map(({ label, valueLabel }) => (
           <View
             key={label}
-            className="absolute inset-x-0"
-            style={{ bottom: (bars.length - index) * rowHeight + AXIS_HEIGHT - labelHeight }}
+            style={{ marginBottom: LABEL_MARGIN }}
             onLayout={(event) => recordLabelHeight(label, event)}
           >
             <BarLabel label={label} valueLabel={valueLabel} />
