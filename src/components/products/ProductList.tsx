@@ -21,7 +21,6 @@ const PAGE_SIZE = 12;
 type Props = {
   products: Product[];
   selectedId?: string | null;
-  initialCount?: number;
   onPress: (product: Product) => void;
 };
 
@@ -35,18 +34,17 @@ export function ProductList({ products, ...listProps }: Props): ReactElement {
 function UsageList({
   usages,
   selectedId,
-  initialCount = PAGE_SIZE,
   onPress,
 }: Omit<Props, 'products'> & { usages: ProductUsage[] }): ReactElement {
   const unitsPct = useSetting('unitsPct');
   const [query, setQuery] = useState('');
-  const [visibleCount, setVisibleCount] = useState(initialCount);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const searchText = query.trim().toLowerCase();
   const matches = usages.filter(({ product }) => product.strain.toLowerCase().includes(searchText));
 
   return (
     <View className="gap-3">
-      {(usages.length > initialCount || query !== '') && (
+      {(usages.length > PAGE_SIZE || query !== '') && (
         <TextField
           label="Search by name"
           autoCorrect={false}

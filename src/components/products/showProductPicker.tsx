@@ -3,8 +3,6 @@ import type { Product } from '@/src/types/product';
 
 import { ProductList } from './ProductList';
 
-/** Few enough that the dialog's actions are on screen. */
-const INITIAL_PRODUCT_COUNT = 5;
 const NONE_ACTION = { id: 'none', label: 'No product', variant: 'secondary' } as const;
 const CANCEL_ACTION = { id: 'cancel', label: 'Cancel', variant: 'plain' } as const;
 
@@ -19,7 +17,6 @@ export async function showProductPicker(
       <ProductList
         products={products}
         selectedId={selectedId}
-        initialCount={INITIAL_PRODUCT_COUNT}
         onPress={({ id }) => closeDialog(id)}
       />
     ),
