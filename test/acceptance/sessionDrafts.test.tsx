@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_WINDOW_MS } from '@/src/constants/time';
 import { EMPTY_PRODUCT_VALUES } from '@/src/lib/products/productForm';
 import { getJournal } from '@/src/stores/persistence/storeRegistry';
 import { applyScannedProduct } from '@/src/stores/sessionDraftStore';
@@ -92,6 +93,7 @@ describe('a draft', () => {
   test('is not kept when the changes were undone', async () => {
     const { user } = await renderApp({ path: EDITOR_PATH });
     await user.press(getCheckbox('Anxiety'));
+    await advanceTime(DOUBLE_TAP_WINDOW_MS);
     await user.press(getCheckbox('Anxiety'));
 
     await user.press(getButton('Close'));
