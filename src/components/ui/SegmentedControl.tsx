@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { OptionTouchable } from './OptionTouchable';
 import { Text } from './Text';
+
+/** At a font scale of 1. In a narrower window four options form a 2 × 2 grid, not rows of 3 and 1. */
+const MIN_ROW_WINDOW_WIDTH = 280;
 
 type Props<Value> = {
   label: string;
@@ -18,6 +21,9 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isGrid = options.length === 4 && width < MIN_ROW_WINDOW_WIDTH * fontScale;
+
   return (
     <View
       role="radiogroup"
@@ -32,7 +38,7 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             isSelected={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-12 min-w-14 max-w-full grow items-center justify-center rounded-[12px] border px-1.5 ${isSelected ? 'border-outline bg-surface' : 'border-transparent bg-transparent'}`}
+            className={`min-h-12 ${isGrid ? 'min-w-[49%]' : 'min-w-14'} max-w-full grow items-center justify-center rounded-[12px] border px-1.5 ${isSelected ? 'border-outline bg-surface' : 'border-transparent bg-transparent'}`}
           >
             <Text
               variant="captionStrong"
