@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
+import { doubleTextSize } from './support/auditPage';
 import { openApp } from './support/openApp';
 
 test.use({ viewport: { width: 320, height: 568 } });
@@ -43,4 +44,35 @@ test('the buttons of a long dialog are in view', async ({ page }) => {
   await page.getByRole('button', { name: /^Choose/ }).click();
 
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('below a notice at 200% text', () => {
+  async function expectButtonAfterFailure(page: Page, name: string) {
+    await doubleTextSize(page);
+    await page.getByRole('button', { name }).click();
+    await page.getByRole('button', { name: 'OK', exact: true }).click();
+    await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 0.5 });
+  }
+
+  test('a restore that failed can be retried', async ({ page }) => {
+    await openApp(page, '/backup/restore?storage=write-error');
+    const fileChooserEvent = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Choose backup file' }).click();
+    await (await fileChooserEvent).setFiles('test/fixtures/backup-v1-plain.json');
+
+    await expectButtonAfterFailure(page, 'Restore this backup');
+  });
+
+  test('a backup that failed can be retried', async ({ page }) => {
+    await openApp(page, '/backup?storage=corrupt&share=failed');
+    await page.getByRole('radio', { name: /^Without/ }).click();
+
+    await expectButtonAfterFailure(page, 'Make backup');
+  });
+
+  test('a report that failed can be retried', async ({ page }) => {
+    await openApp(page, '/report?scenario=sample&storage=corrupt&print=failed');
+
+    await expectButtonAfterFailure(page, 'Generate PDF');
+  });
 });

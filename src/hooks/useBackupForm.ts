@@ -12,7 +12,7 @@ import {
 import { getTimestampDate } from '@/src/lib/dates/localDate';
 import { formatCount } from '@/src/lib/text/formatNumbers';
 import { cipher } from '@/src/services/cipher';
-import { showDialog } from '@/src/stores/dialogStore';
+import { showDialog, showMessageDialog } from '@/src/stores/dialogStore';
 import { collectBackup } from '@/src/stores/journalBackup';
 import { updateSettings } from '@/src/stores/settingsStore';
 import { showToast } from '@/src/stores/toastStore';
@@ -24,12 +24,18 @@ import { useScrollToField } from './useScrollToField';
 import { useServices } from './useServices';
 
 const INITIAL_VALUES: BackupFormValues = { protection: null, password: '', confirmation: '' };
-const FAILURE_MESSAGE = 'The backup couldn’t be made. Check your phone’s free space and try again.';
+const FAILURE_DIALOG = {
+  title: 'The backup couldn’t be made',
+  message: 'Check your phone’s free space and try again.',
+};
+const SIZE_LIMIT_DIALOG = {
+  title: 'No backup was made',
+  message: `It would be over ${MAX_BACKUP_SIZE_LABEL}, which is too large to restore. A backup without a password is smaller, and so are spreadsheets.`,
+};
 
 export type BackupForm = {
   values: BackupFormValues;
   error: BackupFormError | null;
-  failureMessage: string | null;
   isBusy: boolean;
   /** From 0 to 1 during key derivation, otherwise null. */
   progress: number | null;
@@ -45,20 +51,18 @@ export function useBackupForm(): BackupForm {
   const scroller = useScrollToField<keyof BackupFormValues>();
   const [values, setValues] = useState(INITIAL_VALUES);
   const [error, setError] = useState<BackupFormError | null>(null);
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
 
   async function shareBackup(signal: AbortSignal): Promise<void> {
     const hasPassword = values.protection === 'password';
     setProgress(hasPassword ? 0 : null);
-    setFailureMessage(null);
     Keyboard.dismiss();
 
     const backup = await collectBackup(storage);
     const { text, invalidValueCount } = await serializeBackup(backup);
     const options = { password: values.password, cipher, onProgress: setProgress, signal };
     const contents = hasPassword ? await encryptBackup(text, options) : text;
-    if (contents.length > MAX_BACKUP_BYTE_COUNT) return explainSizeLimit();
+    if (contents.length > MAX_BACKUP_BYTE_COUNT) return showMessageDialog(SIZE_LIMIT_DIALOG);
 
     const fileName = `evenkeel-backup-${getTimestampDate(backup.createdAt)}.json`;
     await shareFile({ fileName, mimeType: 'application/json', contents, encoding: 'utf8' }, signal);
@@ -66,14 +70,13 @@ export function useBackupForm(): BackupForm {
   }
 
   const { isRunning, startTask } = useExclusiveTask(shareBackup, () =>
-    setFailureMessage(FAILURE_MESSAGE),
+    showMessageDialog(FAILURE_DIALOG),
   );
 
   return {
     scroller,
     values,
     error,
-    failureMessage,
     isBusy: isRunning,
     progress: isRunning ? progress : null,
     updateValues(changes) {
@@ -89,14 +92,6 @@ export function useBackupForm(): BackupForm {
       else startTask();
     },
   };
-}
-
-function explainSizeLimit(): void {
-  void showDialog({
-    title: 'No backup was made',
-    message: `It would be over ${MAX_BACKUP_SIZE_LABEL}, which is too large to restore. A backup without a password is smaller, and so are spreadsheets.`,
-    actions: [{ id: 'close', label: 'OK' }],
-  });
 }
 
 function describeGaps({ isPartial }: Backup, invalidValueCount: number): string | null {

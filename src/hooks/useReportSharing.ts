@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { createReport, type ReportRejection } from '@/src/lib/reports/createReport';
 import { useToday } from '@/src/stores/clockStore';
+import { showMessageDialog } from '@/src/stores/dialogStore';
 import { getJournal } from '@/src/stores/persistence/storeRegistry';
 import { useReportFields } from '@/src/stores/reportStore';
 import type { ReportFields } from '@/src/types/report';
@@ -10,9 +11,12 @@ import { useDeferredShare } from './useDeferredShare';
 import { useExclusiveTask } from './useExclusiveTask';
 import { useServices } from './useServices';
 
-type ReportErrors = Partial<Record<ReportRejection['field'] | 'print', string>>;
+type ReportErrors = Partial<Record<ReportRejection['field'], string>>;
 
-const PRINT_ERROR_MESSAGE = 'The PDF couldn’t be made. Try again, or choose fewer dates.';
+const FAILURE_DIALOG = {
+  title: 'The PDF couldn’t be made',
+  message: 'Try again, or choose fewer dates.',
+};
 
 type ReportSharing = {
   isBusy: boolean;
@@ -42,7 +46,7 @@ export function useReportSharing(
   }
 
   const { isRunning, startTask } = useExclusiveTask(printReport, () =>
-    setFailure({ fields, errors: { print: PRINT_ERROR_MESSAGE } }),
+    showMessageDialog(FAILURE_DIALOG),
   );
   const errors = failure?.fields === fields ? failure.errors : {};
   return { isBusy: isRunning, errors, shareReport: startTask };

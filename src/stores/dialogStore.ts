@@ -35,6 +35,10 @@ export function closeDialog(actionId: string | null): void {
   useDialogStore.setState({ dialog: null });
 }
 
+export function showMessageDialog(content: { title: string; message: string }): void {
+  void showDialog({ ...content, actions: [{ id: 'close', label: 'OK' }] });
+}
+
 type Confirmation = { title: string; message: string; confirmLabel: string; cancelLabel?: string };
 
 /** Asks before a destructive action. `message` names what will be lost. */

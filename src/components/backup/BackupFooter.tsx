@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/ui/Button';
-import { FieldError } from '@/src/components/ui/FieldError';
 import type { BackupForm } from '@/src/hooks/useBackupForm';
 
 import { PasswordProgress } from './PasswordProgress';
@@ -12,7 +11,6 @@ export function BackupFooter({ form }: { form: BackupForm }): ReactElement {
       {form.progress !== null && (
         <PasswordProgress label="Locking your backup" progress={form.progress} />
       )}
-      <FieldError message={form.failureMessage} />
       <Button
         label="Make backup"
         icon="share-outline"

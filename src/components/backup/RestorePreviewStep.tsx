@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Badge } from '@/src/components/ui/Badge';
 import { Button } from '@/src/components/ui/Button';
-import { FieldError } from '@/src/components/ui/FieldError';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Notice } from '@/src/components/ui/Notice';
@@ -17,14 +16,20 @@ import { formatDateRange, formatFullDate } from '@/src/lib/dates/formatDates';
 import { getTimestampDate } from '@/src/lib/dates/localDate';
 import { formatCount, formatInteger } from '@/src/lib/text/formatNumbers';
 import { joinDetails } from '@/src/lib/text/joinDetails';
+import { showMessageDialog } from '@/src/stores/dialogStore';
 import { restoreBackup } from '@/src/stores/journalBackup';
 import type { Backup } from '@/src/types/backup';
 
 import type { RestoreOutcome } from './RestoreResultStep';
 
-const FAILURE_MESSAGE = 'The backup couldn’t be restored. Nothing on this phone has changed.';
-const WRITE_FAILURE_MESSAGE =
-  'The restore isn’t fully saved. Keep your backup file, free some space and try again.';
+const FAILURE_DIALOG = {
+  title: 'The backup couldn’t be restored',
+  message: 'Nothing on this phone has changed.',
+};
+const WRITE_FAILURE_DIALOG = {
+  title: 'The restore isn’t fully saved',
+  message: 'Keep your backup file, free some space and try again.',
+};
 
 type Props = {
   backup: Backup;
@@ -35,30 +40,23 @@ type Props = {
 export function RestorePreviewStep({ backup, preview, onRestored }: Props): ReactElement {
   const { collections, filledLabels, dateRange, hasChanges } = preview;
   const { storage } = useServices();
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const title = `Backup from ${formatFullDate(getTimestampDate(backup.createdAt))}`;
   useAnnouncement(title);
 
   async function applyBackup(): Promise<void> {
-    setFailureMessage(null);
     const isStored = await restoreBackup(storage, backup);
     if (isStored) onRestored(hasChanges ? 'restored' : 'unchanged');
-    else setFailureMessage(WRITE_FAILURE_MESSAGE);
+    else showMessageDialog(WRITE_FAILURE_DIALOG);
   }
 
   const { isRunning, startTask } = useExclusiveTask(applyBackup, () =>
-    setFailureMessage(FAILURE_MESSAGE),
+    showMessageDialog(FAILURE_DIALOG),
   );
 
   return (
     <StackScreen
       title="Restore"
-      footer={
-        <>
-          <FieldError message={failureMessage} />
-          <Button label="Restore this backup" isBusy={isRunning} onPress={startTask} />
-        </>
-      }
+      footer={<Button label="Restore this backup" isBusy={isRunning} onPress={startTask} />}
     >
       {backup.isPartial && (
         <Notice

@@ -4,17 +4,16 @@ import { IconTile } from '@/src/components/ui/IconTile';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { useExclusiveTask } from '@/src/hooks/useExclusiveTask';
 import { useServices } from '@/src/hooks/useServices';
-import { showDialog } from '@/src/stores/dialogStore';
+import { showMessageDialog } from '@/src/stores/dialogStore';
 import { unlockApp } from '@/src/stores/lockStore';
 import { updateSettings, useSetting } from '@/src/stores/settingsStore';
 import { showToast } from '@/src/stores/toastStore';
 
 function explainMissingPasscode(): void {
-  void showDialog({
+  showMessageDialog({
     title: 'Set a phone passcode first',
     message:
       'App lock uses the passcode, face or fingerprint that unlocks this phone. Add one in system settings, then come back.',
-    actions: [{ id: 'ok', label: 'OK' }],
   });
 }
 

@@ -5,7 +5,6 @@ import { ReportRangeFields } from '@/src/components/reports/ReportRangeFields';
 import { ReportSectionToggles } from '@/src/components/reports/ReportSectionToggles';
 import { ReportTextField } from '@/src/components/reports/ReportTextField';
 import { Button } from '@/src/components/ui/Button';
-import { FieldError } from '@/src/components/ui/FieldError';
 import { Notice } from '@/src/components/ui/Notice';
 import { Section } from '@/src/components/ui/Section';
 import { StackScreen } from '@/src/components/ui/StackScreen';
@@ -23,15 +22,12 @@ export function ReportScreen(): ReactElement {
       title="Report for your provider"
       scrollRef={scrollRef}
       footer={
-        <>
-          <FieldError message={errors.print} />
-          <Button
-            label={isBusy ? 'Making your PDF…' : 'Generate PDF'}
-            icon="document-text"
-            isBusy={isBusy}
-            onPress={shareReport}
-          />
-        </>
+        <Button
+          label={isBusy ? 'Making your PDF…' : 'Generate PDF'}
+          icon="document-text"
+          isBusy={isBusy}
+          onPress={shareReport}
+        />
       }
     >
       <View ref={contentRef} collapsable={false} className="gap-3">

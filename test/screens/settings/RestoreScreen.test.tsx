@@ -75,7 +75,7 @@ test('says when the restored data could not be written, and retries', async () =
   expect(screen.getByText(/The restore isn’t fully saved/)).toBeOnTheScreen();
 
   services.storage.isWriteFailing = () => false;
-  await pressButtons(user, 'Restore this backup');
+  await pressButtons(user, 'OK', 'Restore this backup');
 
   expect(screen.getByText('Your journal is restored')).toBeOnTheScreen();
   expect(services.storage.values.has('sessions/2027-01')).toBe(true);
