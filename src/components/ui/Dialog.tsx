@@ -3,6 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShortWindow } from '@/src/hooks/useIsShortWindow';
 import { useAnnouncement } from '@/src/hooks/useScreenReader';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -10,6 +11,8 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const CONTAINER_STYLE = { flex: 1 };
+/** At a font scale of 1. In a shorter window, fixed buttons would leave no height for the text. */
+const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 200;
 
 type Props = {
   title: string;
@@ -17,7 +20,7 @@ type Props = {
   /** Announced after `title`. Defaults to `message`. */
   spokenMessage?: string;
   onDismiss: () => void;
-  /** The buttons. They stay in view while the rest scrolls. */
+  /** The buttons. They stay in view while the rest scrolls, if there is room for both. */
   actions: ReactNode;
   children?: ReactNode;
 };
@@ -37,6 +40,8 @@ export function Dialog({
   const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
   // Above the keyboard, fixed buttons would leave no height for the field and its results.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isShortWindow = useIsShortWindow(MIN_FIXED_FOOTER_WINDOW_HEIGHT);
+  const isFooterFixed = !isKeyboardVisible && !isShortWindow;
   useAnnouncement(spokenMessage ? `${title} ${spokenMessage}` : title);
 
   const footer = (
@@ -70,9 +75,9 @@ export function Dialog({
                 </View>
                 {children}
               </View>
-              {isKeyboardVisible && footer}
+              {!isFooterFixed && footer}
             </ScrollView>
-            {!isKeyboardVisible && footer}
+            {isFooterFixed && footer}
           </View>
         </View>
       </KeyboardAvoidingView>
