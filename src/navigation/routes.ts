@@ -26,7 +26,7 @@ export type StackParamList = {
   WhatHelps: { conditionId?: string; rangePreset?: string } | undefined;
   WhatHelpsSessions: {
     conditionId: string;
-    range: DateRange;
+    range: DateRange | null;
     grouping: 'product' | 'method';
     groupKey: string;
   };

@@ -62,6 +62,18 @@ test('a row opens its own sessions only', async () => {
   expect(queryButton(/^No product noted/)).toBeNull();
 });
 
+test.each([
+  ['All', 'All dates'],
+  ['14 days', 'Dec 28, 2026 to Jan 10, 2027'],
+])('the sessions of a row for %s are headed "%s"', async (rangeLabel, expectedText) => {
+  const { user } = await renderApp({ path: '/what-helps', journal });
+  await user.press(getRadio(rangeLabel));
+
+  await user.press(getButton(/^Harlequin\./));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('the sessions of a row say so when the last one is gone', async () => {
   const { user } = await renderApp({ path: '/what-helps', journal });
   await user.press(getButton(/^Harlequin\./));

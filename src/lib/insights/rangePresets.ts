@@ -19,6 +19,11 @@ export function parseRangePreset(value: string | undefined): RangePreset | undef
   return RANGE_PRESET_OPTIONS.find((option) => option.value === value)?.value;
 }
 
+/** Returns the days of `preset` that end on `today`, or null for `all`. */
+export function getPresetRange(preset: RangePreset, today: string): DateRange | null {
+  return preset === 'all' ? null : createTrailingRange(today, Number(preset));
+}
+
 /** Every range ends on `today`. The preset `all` starts on the date of the first record. */
 export function resolveRangePreset(
   preset: RangePreset,
@@ -26,6 +31,6 @@ export function resolveRangePreset(
   checkIns: CheckIn[],
   sessions: Session[],
 ): DateRange {
-  if (preset !== 'all') return createTrailingRange(today, Number(preset));
-  return { startDate: findFirstRecordDate(checkIns, sessions, today), endDate: today };
+  const range = getPresetRange(preset, today);
+  return range ?? { startDate: findFirstRecordDate(checkIns, sessions, today), endDate: today };
 }

@@ -23,8 +23,9 @@ export function selectRatedDays(checkIns: CheckIn[], range: DateRange): RatedDay
   return days.sort((first, second) => first.dayIndex - second.dayIndex);
 }
 
-/** Returns the sessions whose local start date is in `range`, in their given order. */
-export function selectSessions(sessions: Session[], range: DateRange): Session[] {
+/** Returns the sessions whose local start date is in `range`, or all for null, in their given order. */
+export function selectSessions(sessions: Session[], range: DateRange | null): Session[] {
+  if (!range) return sessions;
   // A timestamp sorts between its own date and the next one, so none needs to be sliced.
   const { startDate } = range;
   const nextDate = addDaysToDate(range.endDate, 1);

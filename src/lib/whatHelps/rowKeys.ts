@@ -4,7 +4,8 @@ import type { Product } from '@/src/types/product';
 import type { Session } from '@/src/types/session';
 
 export type Grouping = 'product' | 'method';
-export type WhatHelpsQuery = { conditionId: string; range: DateRange; grouping: Grouping };
+/** A `range` of null matches every date. */
+export type WhatHelpsQuery = { conditionId: string; range: DateRange | null; grouping: Grouping };
 
 const NO_PRODUCT_KEY = 'none';
 

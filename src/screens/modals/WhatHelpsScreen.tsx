@@ -11,13 +11,16 @@ import { StackScreen } from '@/src/components/ui/StackScreen';
 import { Text } from '@/src/components/ui/Text';
 import { WhatHelpsCard } from '@/src/components/whatHelps/WhatHelpsCard';
 import { CORRELATION_NOTE } from '@/src/constants/labels';
-import { useRangeRecords } from '@/src/hooks/useRangeRecords';
+import { useValueWhileFocused } from '@/src/hooks/useValueWhileFocused';
 import { getConditionName } from '@/src/lib/content/contentLabels';
-import { parseRangePreset } from '@/src/lib/insights/rangePresets';
+import { getPresetRange, parseRangePreset } from '@/src/lib/insights/rangePresets';
 import { computeWhatHelps } from '@/src/lib/whatHelps/computeWhatHelps';
 import type { Grouping } from '@/src/lib/whatHelps/rowKeys';
 import { listLoggedConditionIds } from '@/src/lib/whatHelps/listLoggedConditionIds';
 import type { ScreenProps } from '@/src/navigation/routes';
+import { useToday } from '@/src/stores/clockStore';
+import { useProducts } from '@/src/stores/productStore';
+import { useSessions } from '@/src/stores/sessionStore';
 
 const TITLE = 'What helps';
 const GROUPING_OPTIONS: { value: Grouping; label: string }[] = [
@@ -31,7 +34,9 @@ export function WhatHelpsScreen({ navigation, route }: ScreenProps<'WhatHelps'>)
   const [rangePreset, setRangePreset] = useState(parseRangePreset(params?.rangePreset) ?? 'all');
   const [grouping, setGrouping] = useState<Grouping>('product');
   const [chosenConditionId, setChosenConditionId] = useState<string>();
-  const { sessions, products, range } = useRangeRecords(rangePreset);
+  const sessions = useValueWhileFocused(useSessions());
+  const products = useValueWhileFocused(useProducts());
+  const range = getPresetRange(rangePreset, useToday());
   const conditionIds = listLoggedConditionIds(sessions, params?.conditionId);
   const conditionId = conditionIds.find((id) => id === chosenConditionId) ?? conditionIds[0];
   const openNewSession = (): void => navigation.navigate('SessionEditor');

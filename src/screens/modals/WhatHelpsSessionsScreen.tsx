@@ -63,7 +63,7 @@ export function WhatHelpsSessionsScreen({
       header={
         <>
           <Text variant="caption" color="foregroundMuted" className="-mt-2 text-center">
-            {formatDateRange(query.range)}
+            {query.range ? formatDateRange(query.range) : 'All dates'}
           </Text>
           <WhatHelpsCard row={row} />
         </>

@@ -33,6 +33,14 @@ describe('ratio', () => {
     },
   );
 
+  test('a null range matches every date', () => {
+    const sessions = [createSession({ startedAt: '2017-03-01T08:00:00-08:00' }), createSession()];
+
+    expect(computeWhatHelps(sessions, [], { ...QUERY, range: null })).toMatchObject([
+      { sessionCount: 2 },
+    ]);
+  });
+
   test('rows are ordered by share, and those with fewer than 3 ratings come last', () => {
     const products = ['Few', 'Low', 'High'].map((strain) => createProduct({ strain }));
     const sessions = [
