@@ -11,7 +11,7 @@ export function createIdCounter(): IdCounter {
   const entryById = new Map<string, IdCount>();
 
   function addIds(ids: string[]): void {
-    // Without a JIT, an indexed loop takes half the time of `forEach` or `for…of`.
+    // An indexed loop avoids a callback per id, which is costly without a JIT.
     for (let index = 0; index < ids.length; index += 1) {
       const id = ids[index] as string;
       const isRepeated = index > 0 && ids.indexOf(id) < index;
