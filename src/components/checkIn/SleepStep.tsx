@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RowGroup } from '@/src/components/ui/RowGroup';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { SLEEP_QUALITY_LABELS } from '@/src/constants/labels';
+import { useIsNarrowWindow } from '@/src/hooks/useIsNarrowWindow';
 import { listRatingOptions } from '@/src/lib/checkIns/listRatingOptions';
 import type { CheckInAnswers } from '@/src/types/checkIn';
 
@@ -23,8 +24,7 @@ const MIN_SINGLE_ROW_WINDOW_WIDTH = 280;
 type Props = { answers: CheckInAnswers; onChange: (changes: Partial<CheckInAnswers>) => void };
 
 export function SleepStep({ answers, onChange }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width >= MIN_SINGLE_ROW_WINDOW_WIDTH * fontScale;
+  const isSingleRow = !useIsNarrowWindow(MIN_SINGLE_ROW_WINDOW_WIDTH);
 
   return (
     <View className="gap-4">

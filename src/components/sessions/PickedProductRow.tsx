@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/src/components/ui/IconButton';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { MethodTile } from '@/src/components/ui/MethodTile';
+import { useIsNarrowWindow } from '@/src/hooks/useIsNarrowWindow';
 import { formatNonBreakingPotency, getProductName } from '@/src/lib/products/formatProduct';
 import { useSetting } from '@/src/stores/settingsStore';
 import type { Product } from '@/src/types/product';
@@ -23,8 +24,8 @@ type Props = {
 /** Opens the product picker, and shows `product` once one is picked. */
 export function PickedProductRow({ product, method, onPress, onEdit }: Props): ReactElement {
   const unitsPct = useSetting('unitsPct');
-  const { width, fontScale } = useWindowDimensions();
-  const hasChevron = !onEdit || width >= MIN_CHEVRON_WINDOW_WIDTH * fontScale;
+  const isNarrowWindow = useIsNarrowWindow(MIN_CHEVRON_WINDOW_WIDTH);
+  const hasChevron = !onEdit || !isNarrowWindow;
 
   return (
     <View className="-my-3 flex-row items-center gap-1">

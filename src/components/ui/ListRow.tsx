@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, useWindowDimensions, View } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
 
 import type { ColorRole } from '@/src/constants/theme';
+import { useIsNarrowWindow } from '@/src/hooks/useIsNarrowWindow';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -34,11 +35,11 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow(MIN_LEADING_WINDOW_WIDTH);
 
   const content = (
     <>
-      {width >= MIN_LEADING_WINDOW_WIDTH * fontScale && leading}
+      {!isNarrowWindow && leading}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="bodyStrong" color={titleColor} className="max-w-full">

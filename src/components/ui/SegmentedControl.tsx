@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useIsNarrowWindow } from '@/src/hooks/useIsNarrowWindow';
 
 import { OptionTouchable } from './OptionTouchable';
 import { Text } from './Text';
@@ -21,8 +23,8 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isGrid = options.length === 4 && width < MIN_ROW_WINDOW_WIDTH * fontScale;
+  const isNarrowWindow = useIsNarrowWindow(MIN_ROW_WINDOW_WIDTH);
+  const isGrid = isNarrowWindow && options.length === 4;
 
   return (
     <View

@@ -1,13 +1,10 @@
 import { groupBy } from '@/src/lib/collections/groupBy';
 import { formatShortDate } from '@/src/lib/dates/formatDates';
-
-const YEAR_MONTH_LENGTH = 'yyyy-MM'.length;
+import { getDateMonth } from '@/src/lib/dates/localDate';
 
 /** `Dec 20–22, 30; Jan 5`. `dates` must be unique and in ascending order. */
 export function formatDateList(dates: string[]): string {
-  return [...groupBy(dates, (date) => date.slice(0, YEAR_MONTH_LENGTH)).values()]
-    .map(formatMonthDates)
-    .join('; ');
+  return [...groupBy(dates, getDateMonth).values()].map(formatMonthDates).join('; ');
 }
 
 function formatMonthDates(dates: string[]): string {
