@@ -67,21 +67,39 @@ test.each(['History', 'Report'])('the header opens %s', async (name) => {
   expect(getHeading(new RegExp(name, 'i'))).toBeOnTheScreen();
 });
 
-test('a wrapped label moves only its own bar and those below it', async () => {
-  await openInsights({ checkIns: createRecentCheckIns([4, 5, 6]) });
-  await layOutCharts(CLUSTERS_TITLE);
-  const labelViews = getCard(CLUSTERS_TITLE)
-    .UNSAFE_getAllByType(BarLabel)
-    .map(({ parent }) => parent);
+describe('bar chart', () => {
+  async function layOutLabels(heights: number[]) {
+    const labels = getCard(CLUSTERS_TITLE).UNSAFE_getAllByType(BarLabel);
+    await act(async () =>
+      heights.forEach((height, index) =>
+        labels[index].parent.props.onLayout({ nativeEvent: { layout: { height } } }),
+      ),
+    );
+  }
 
-  await act(async () =>
-    [22, 44, 22, 22].forEach((height, index) =>
-      labelViews[index].props.onLayout({ nativeEvent: { layout: { height } } }),
-    ),
-  );
+  function getBarPositions() {
+    const [track] = getCard(CLUSTERS_TITLE).UNSAFE_getAllByType(HorizontalBar);
+    return track.props.points.map(({ y }) => y);
+  }
 
-  const [track] = getCard(CLUSTERS_TITLE).UNSAFE_getAllByType(HorizontalBar);
-  expect(track.props.points.map(({ y }) => y)).toEqual([30, 96, 140, 184]);
+  beforeEach(async () => {
+    await openInsights({ checkIns: createRecentCheckIns([4, 5, 6]) });
+    await layOutCharts(CLUSTERS_TITLE);
+  });
+
+  test('a wrapped label moves only its own bar and those below it', async () => {
+    await layOutLabels([22, 44, 22, 22]);
+
+    expect(getBarPositions()).toEqual([30, 96, 140, 184]);
+  });
+
+  test('shrinks with its labels', async () => {
+    await layOutLabels([88, 88, 88, 88]);
+
+    await layOutLabels([22, 22, 22, 22]);
+
+    expect(getBarPositions()).toEqual([30, 74, 118, 162]);
+  });
 });
 
 describe('trend', () => {
